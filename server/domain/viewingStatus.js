@@ -1,0 +1,34 @@
+/** Every status change of a viewing request, and who may cause it. */
+const VIEWING_TRANSITIONS = [
+  { from: "pending", to: "accepted", actors: ["provider"] },
+  { from: "pending", to: "declined", actors: ["provider"] },
+  // "system" cancels when a listing is withdrawn or an account is blocked, suspended or deleted.
+  { from: "pending", to: "cancelled", actors: ["seeker", "system"] },
+  { from: "accepted", to: "cancelled", actors: ["seeker", "provider", "system"] },
+  // "clock" transitions take effect at closesAt.
+  { from: "pending", to: "expired", actors: ["clock"] },
+  { from: "accepted", to: "completed", actors: ["clock"] },
+];
+
+const OPEN_VIEWING_STATUSES = [...new Set(VIEWING_TRANSITIONS.map(({ from }) => from))];
+
+function canTransitionViewing({ from, to, actor }) {
+  return VIEWING_TRANSITIONS.some(
+    (transition) =>
+      transition.from === from && transition.to === to && transition.actors.includes(actor),
+  );
+}
+
+/** Returns the status at `now`, whether or not the clock transition has been stored yet. */
+function getViewingStatus({ status, closesAt }, now) {
+  const clockTransition = VIEWING_TRANSITIONS.find(
+    ({ from, actors }) => from === status && actors.includes("clock"),
+  );
+  return clockTransition && closesAt <= now ? clockTransition.to : status;
+}
+
+function isViewingOpen(viewing, now) {
+  return OPEN_VIEWING_STATUSES.includes(getViewingStatus(viewing, now));
+}
+
+module.exports = { OPEN_VIEWING_STATUSES, canTransitionViewing, getViewingStatus, isViewingOpen };
