@@ -155,7 +155,7 @@ components:
       required: [listing, card, note, priceChange, createdAt]
       additionalProperties: false
       properties:
-        listing: { type: object, description: A ListingReference. }
+        listing: { $ref: "#/components/schemas/ListingReference" }
         card:
           description: Null unless the listing is available.
           anyOf: [{ $ref: "#/components/schemas/ListingCard" }, { type: "null" }]

@@ -101,6 +101,24 @@ paths:
                   items: { type: array, items: { $ref: "#/components/schemas/ListingCard" } }
                   nextCursor: { $ref: "#/components/schemas/NextCursor" }
         default: { $ref: "#/components/responses/Error" }
+    post:
+      operationId: createListing
+      tags: [Listings]
+      summary: Create a draft
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ListingInput" }
+      responses:
+        "201":
+          description: The new draft.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Listing" }
+        default: { $ref: "#/components/responses/Error" }
 
   /listings/map:
     get:
