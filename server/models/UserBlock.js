@@ -1,0 +1,13 @@
+module.exports = (sequelize, DataTypes) => {
+  const UserBlock = sequelize.define("UserBlock", {
+    blockerId: { type: DataTypes.UUID, primaryKey: true },
+    blockedId: { type: DataTypes.UUID, primaryKey: true },
+    createdAt: { type: DataTypes.DATE, allowNull: false },
+  });
+
+  UserBlock.associate = (models) => {
+    UserBlock.belongsTo(models.Profile, { as: "blockedUser", foreignKey: "blockedId" });
+  };
+
+  return UserBlock;
+};
