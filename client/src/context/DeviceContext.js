@@ -37,7 +37,7 @@ import { createContext, useContext } from "react";
 
 /**
  * @typedef {{lat: number, lng: number}} Point
- * @typedef {{west: number, south: number, east: number, north: number}} Bounds
+ * @typedef {[west: number, south: number, east: number, north: number]} Bounds As in the API.
  * @typedef {{uri: string, name: string, mimeType: string, sizeBytes: number}} LocalFile
  * @typedef {{name: string, mimeType: string, content: string | ArrayBuffer}} FileContent
  */
@@ -76,7 +76,7 @@ import { createContext, useContext } from "react";
  * @typedef {object} ListingsMapProps
  * @property {Bounds} focusBounds The map moves here whenever the four values change.
  * @property {(Point & {id: string, label: string})[]} pins Must be memoized.
- * @property {(Point & {listingCount: number})[]} clusters The server's clusters. Must be memoized.
+ * @property {(Point & {listingCount: number, bounds: Bounds})[]} clusters From the server.
  * @property {string | null} selectedPinId
  * @property {Set<string>} viewedPinIds
  * @property {(pinId: string) => void} onPinPress
