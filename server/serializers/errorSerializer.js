@@ -1,0 +1,5 @@
+function serializeError({ code, message, fields }) {
+  return { code, message, ...(fields && { fields }) };
+}
+
+module.exports = { serializeError };

@@ -1,0 +1,3 @@
+module.exports = async function dropTemplateDatabase() {
+  await globalThis.templateEnvironment.destroy();
+};

@@ -1,0 +1,16 @@
+const { setTimeout: sleep } = require("node:timers/promises");
+
+const POLL_INTERVAL_MS = 20;
+
+/** Polls `getValue` until it returns a truthy value, and returns that value. */
+async function waitUntil(getValue, timeoutMs = 20_000) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) return value;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Condition is still false after timeoutMs=${timeoutMs}: ${getValue}`);
+}
+
+module.exports = { waitUntil };
