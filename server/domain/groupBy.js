@@ -1,0 +1,18 @@
+/**
+ * Map.groupBy, which Node 20 lacks.
+ * @template Item, Key
+ * @param {Item[]} items
+ * @param {(item: Item) => Key} getKey
+ * @returns {Map<Key, Item[]>}
+ */
+function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+module.exports = { groupBy };
