@@ -1,14 +1,14 @@
 module.exports = (sequelize, DataTypes) => {
   const AuditEvent = sequelize.define("AuditEvent", {
     id: { type: DataTypes.BIGINT, primaryKey: true, autoIncrement: true },
-    actorId: { type: DataTypes.UUID, allowNull: false },
-    action: { type: DataTypes.TEXT, allowNull: false },
-    itemType: { type: DataTypes.TEXT, allowNull: false },
-    itemId: { type: DataTypes.UUID, allowNull: false },
-    subjectUserId: { type: DataTypes.UUID, allowNull: false },
+    actorId: DataTypes.UUID,
+    action: DataTypes.TEXT,
+    itemType: DataTypes.TEXT,
+    itemId: DataTypes.UUID,
+    subjectUserId: DataTypes.UUID,
     revision: DataTypes.INTEGER,
     reason: DataTypes.TEXT,
-    createdAt: { type: DataTypes.DATE, allowNull: false },
+    createdAt: DataTypes.DATE,
   });
 
   AuditEvent.associate = (models) => {

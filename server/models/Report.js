@@ -1,15 +1,17 @@
+const { defineIdAttribute } = require("./attributes");
+
 module.exports = (sequelize, DataTypes) => {
   const Report = sequelize.define("Report", {
-    id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-    reporterId: { type: DataTypes.UUID, allowNull: false },
-    targetType: { type: DataTypes.TEXT, allowNull: false },
-    targetId: { type: DataTypes.UUID, allowNull: false },
-    reportedUserId: { type: DataTypes.UUID, allowNull: false },
-    reason: { type: DataTypes.TEXT, allowNull: false },
+    id: defineIdAttribute(),
+    reporterId: DataTypes.UUID,
+    targetType: DataTypes.TEXT,
+    targetId: DataTypes.UUID,
+    reportedUserId: DataTypes.UUID,
+    reason: DataTypes.TEXT,
     details: DataTypes.TEXT,
     messageBody: DataTypes.TEXT,
-    status: { type: DataTypes.TEXT, allowNull: false, defaultValue: "open" },
-    createdAt: { type: DataTypes.DATE, allowNull: false },
+    status: DataTypes.TEXT,
+    createdAt: DataTypes.DATE,
     resolvedAt: DataTypes.DATE,
   });
 

@@ -2,7 +2,7 @@ module.exports = (sequelize, DataTypes) => {
   const UserBlock = sequelize.define("UserBlock", {
     blockerId: { type: DataTypes.UUID, primaryKey: true },
     blockedId: { type: DataTypes.UUID, primaryKey: true },
-    createdAt: { type: DataTypes.DATE, allowNull: false },
+    createdAt: DataTypes.DATE,
   });
 
   UserBlock.associate = (models) => {

@@ -3,7 +3,7 @@ const MAX_HISTORY_LENGTH = 50;
 /**
  * Appends an event to the audit log, in the transaction of the change that it records.
  *
- * @param {object} context
+ * @param {import("../../context").Context} context
  * @param {object} event
  * @param {string} event.actorId
  * @param {string} event.action An `AuditAction` of the contract.
@@ -12,7 +12,7 @@ const MAX_HISTORY_LENGTH = 50;
  * @param {string} event.subjectUserId The account that the item belongs to or is about.
  * @param {number} [event.revision] The listing revision that was decided.
  * @param {string} [event.reason]
- * @param {import("sequelize").Transaction} [transaction]
+ * @param {import("../../context").Transaction} [transaction]
  */
 async function recordAuditEvent(context, event, transaction) {
   await context.models.AuditEvent.create(
@@ -24,7 +24,7 @@ async function recordAuditEvent(context, event, transaction) {
 /**
  * The log stores ids only, so the name of each actor is joined when the history is read.
  *
- * @param {object} context
+ * @param {import("../../context").Context} context
  * @param {string} itemId
  * @returns {Promise<object[]>} The latest audit events of the item, newest first.
  */

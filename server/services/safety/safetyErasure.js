@@ -4,9 +4,9 @@ const { Op } = require("sequelize");
  * Erases the blocks of a deleted account and the free text that may name it. Open reports about the
  * account keep their text, and their copy of a reported message, until they are resolved.
  *
- * @param {object} context
+ * @param {import("../../context").Context} context
  * @param {string} userId
- * @param {import("sequelize").Transaction} transaction
+ * @param {import("../../context").Transaction} transaction
  */
 async function eraseSafetyData(context, userId, transaction) {
   const { AuditEvent, Report, UserBlock } = context.models;
