@@ -25,7 +25,7 @@ async function findPostalCodes({ sequelize }, text) {
 
 /**
  * Finds the cities and districts whose name starts with the text, or whose alias equals it.
- * @param {object} context
+ * @param {import("../../context").Context} context
  * @param {string} text
  * @param {number} limit
  * @returns {Promise<object[]>} Best match first.
@@ -58,7 +58,7 @@ async function findPlacesByName({ sequelize }, text, limit) {
 
 /**
  * Suggests places for typed text. A postal code in the text takes precedence over its words.
- * @param {object} context
+ * @param {import("../../context").Context} context
  * @param {string} text
  * @returns {Promise<object[]>} Best match first.
  */

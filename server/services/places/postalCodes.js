@@ -2,9 +2,9 @@ const { toPostalKey } = require("../../domain/places/searchKeys");
 
 /**
  * Resolves a postal code as typed: case and spacing are ignored, and ZIP+4 is accepted.
- * @param {object} context
+ * @param {import("../../context").Context} context
  * @param {string} text
- * @param {import("sequelize").Transaction} [transaction]
+ * @param {import("../../context").Transaction} [transaction]
  * @returns {Promise<{postalCode: string, city: string, placeName: string, lat: number,
  *   lng: number} | null>}
  */

@@ -34,7 +34,7 @@ async function writePlaceTables({ sequelize }, tables, mode, transaction) {
 
 /**
  * Imports a GeoNames postal file in one transaction. Existing listings keep their city.
- * @param {object} context
+ * @param {import("../../context").Context} context
  * @param {{filePath: string, mode: "replace" | "add"}} options "replace" is for another country.
  *   "add" is for a territory, whose country code serves as its state.
  * @returns {Promise<{postalCodeCount: number, placeCount: number}>}
@@ -56,7 +56,7 @@ async function importPostalFile(context, { filePath, mode }) {
 
 /**
  * Fills an empty postal table with the bundled codes of the United States.
- * @param {object} context
+ * @param {import("../../context").Context} context
  * @returns {Promise<void>}
  */
 async function ensurePostalTable(context) {
