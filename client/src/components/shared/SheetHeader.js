@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radius, spacing } from "../../theme/theme";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+
+/** A sheet's drag handle, title and close button. */
+export function SheetHeader({ title, onClose }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.handle} />
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="x" label="Close" onPress={() => onClose()} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingTop: 6,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    borderRadius: radius.full,
+    backgroundColor: colors.outline,
+  },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+/** @type {import("../routes").Feature} */
+export const viewingsFeature = { screens: [] };
