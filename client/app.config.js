@@ -1,0 +1,59 @@
+const APPLICATION_ID = "com.floorlark.app";
+const BRAND_COLOR = "#0f766e";
+
+// Android draws no map without this key, even when a tile URL is configured.
+const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+
+module.exports = {
+  name: "Floorlark",
+  slug: "floorlark",
+  version: "1.0.0",
+  scheme: "floorlark",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "light",
+  primaryColor: BRAND_COLOR,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // Cached chats and drafts belong to the signed-in account and stay out of device backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  plugins: [
+    [
+      "expo-splash-screen",
+      { image: "./assets/adaptive-icon.png", imageWidth: 240, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Floorlark uses your location to show spaces near you and to place your listing on the map.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Floorlark adds the photos that you choose to your listing.",
+        cameraPermission: "Floorlark uses the camera to take photos for your listing.",
+        microphonePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
+  ],
+  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
+};

@@ -1,0 +1,6 @@
+import * as Clipboard from "expo-clipboard";
+
+/** @param {string} text */
+export async function copyText(text) {
+  await Clipboard.setStringAsync(text);
+}

@@ -1,0 +1,153 @@
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import ClusteredMapView from "react-native-map-clustering";
+import { UrlTile } from "react-native-maps";
+import { ClusterBubble, getClusterLabel } from "./ClusterBubble";
+import { CustomMarker } from "./CustomMarker";
+import {
+  enclosePoints,
+  isColocated,
+  padBounds,
+  toBounds,
+  toCoordinate,
+  toRegion,
+} from "./mapGeometry";
+import { BASE_MAP_PROPS } from "./mapProps";
+import { getPinVariant, PricePin } from "./PricePin";
+import { useMapTiles } from "./useMapTiles";
+
+const CLUSTER_RADIUS = 48;
+
+/** @param {import("../../../context/DeviceContext").ListingsMapProps} props */
+export function ListingsMap({
+  focusBounds,
+  pins,
+  clusters,
+  selectedPinId,
+  viewedPinIds,
+  onPinPress,
+  onColocatedPress,
+  onClusterZoom,
+  onBoundsChange,
+  onMapPress,
+  onTileError,
+}) {
+  const { isSupported, tileUrl, markLoaded } = useMapTiles(onTileError);
+  const [initialRegion] = useState(() => toRegion(focusBounds));
+  const mapRef = useRef(null);
+  // Apple Maps does not report whether a gesture caused a region change.
+  const wasTouchedRef = useRef(false);
+
+  const [west, south, east, north] = focusBounds;
+  useEffect(() => {
+    wasTouchedRef.current = false;
+    mapRef.current?.animateToRegion(toRegion([west, south, east, north]));
+  }, [west, south, east, north]);
+
+  function handleTouchStart() {
+    wasTouchedRef.current = true;
+    // Google Maps withholds onMapLoaded while the map keeps moving.
+    markLoaded();
+  }
+
+  function handleRegionChange(region, details) {
+    if (wasTouchedRef.current || details?.isGesture) {
+      onBoundsChange(toBounds(region));
+    }
+  }
+
+  function handleMapPress({ nativeEvent }) {
+    if (nativeEvent.action !== "marker-press") {
+      onMapPress();
+    }
+  }
+
+  function openCluster({ bounds, listingCount }, onZoom) {
+    if (isColocated(bounds)) {
+      onColocatedPress({ bounds, listingCount });
+      return;
+    }
+    const paddedBounds = padBounds(bounds);
+    mapRef.current.animateToRegion(toRegion(paddedBounds));
+    onZoom?.(paddedBounds);
+  }
+
+  function handlePinClusterPress(_cluster, features) {
+    openCluster({ bounds: enclosePoints(features.map(toPoint)), listingCount: features.length });
+  }
+
+  function renderPin(pin) {
+    const variant = getPinVariant(pin.id, selectedPinId, viewedPinIds);
+    return (
+      <CustomMarker
+        key={pin.id}
+        coordinate={toCoordinate(pin)}
+        contentKey={`${pin.label} ${variant}`}
+        zIndex={variant === "selected" ? 1 : 0}
+        accessibilityLabel={pin.label}
+        onPress={() => onPinPress(pin.id)}
+      >
+        <PricePin label={pin.label} variant={variant} />
+      </CustomMarker>
+    );
+  }
+
+  if (!isSupported) {
+    return null;
+  }
+  return (
+    <View style={styles.map} onTouchStart={handleTouchStart}>
+      <ClusteredMapView
+        {...BASE_MAP_PROPS}
+        ref={mapRef}
+        style={styles.map}
+        initialRegion={initialRegion}
+        radius={CLUSTER_RADIUS}
+        spiralEnabled={false}
+        animationEnabled={false}
+        preserveClusterPressBehavior
+        renderCluster={renderPinCluster}
+        onClusterPress={handlePinClusterPress}
+        onRegionChangeComplete={handleRegionChange}
+        onPress={handleMapPress}
+        onMapLoaded={markLoaded}
+      >
+        {pins.map(renderPin)}
+        {clusters.map((cluster) =>
+          renderCluster(cluster, () => openCluster(cluster, onClusterZoom)),
+        )}
+        {tileUrl ? <UrlTile urlTemplate={tileUrl} shouldReplaceMapContent /> : null}
+      </ClusteredMapView>
+    </View>
+  );
+}
+
+function renderPinCluster(feature) {
+  const cluster = { ...toPoint(feature), listingCount: feature.properties.point_count };
+  return renderCluster(cluster, feature.onPress);
+}
+
+// Without `cluster={false}`, the library would count each of the server's clusters as one listing.
+function renderCluster(cluster, onPress) {
+  return (
+    <CustomMarker
+      key={`cluster ${cluster.lat} ${cluster.lng}`}
+      cluster={false}
+      coordinate={toCoordinate(cluster)}
+      contentKey={cluster.listingCount}
+      accessibilityLabel={getClusterLabel(cluster.listingCount)}
+      onPress={onPress}
+    >
+      <ClusterBubble listingCount={cluster.listingCount} />
+    </CustomMarker>
+  );
+}
+
+function toPoint({ geometry }) {
+  const [lng, lat] = geometry.coordinates;
+  return { lat, lng };
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

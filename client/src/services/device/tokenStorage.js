@@ -1,0 +1,24 @@
+import * as SecureStore from "expo-secure-store";
+
+const TOKEN_KEY = "floorlark.token";
+
+/** @returns {Promise<string | null>} */
+export async function readToken() {
+  try {
+    return await SecureStore.getItemAsync(TOKEN_KEY);
+  } catch {
+    // Android cannot decrypt the entry after its keystore was reset; the user signs in again.
+    return null;
+  }
+}
+
+/** @param {string} token */
+export function writeToken(token) {
+  return SecureStore.setItemAsync(TOKEN_KEY, token, {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+}
+
+export function deleteToken() {
+  return SecureStore.deleteItemAsync(TOKEN_KEY);
+}
