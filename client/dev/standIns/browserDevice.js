@@ -1,0 +1,65 @@
+import { createUploadPart, pickFiles, saveFile } from "./files";
+import { ListingsMap } from "./ListingsMap";
+import { getCurrentLocation, getLocationPermission } from "./location";
+import { DatePicker, DateTimePicker, OptionPicker } from "./pickers";
+import { PinMap } from "./PinMap";
+import { DeviceError } from "../../src/services/device/DeviceError";
+
+// The e2e harness writes these keys before the page loads.
+const API_URL_KEY = "preview.apiUrl";
+const TOKEN_KEY = "preview.token";
+const PHOTO_PERMISSION_KEY = "preview.photoPermission";
+
+/** @returns {import("../../src/context/DeviceContext").Device} */
+export function createBrowserDevice() {
+  return {
+    apiUrl:
+      localStorage.getItem(API_URL_KEY) ??
+      process.env.EXPO_PUBLIC_API_URL ??
+      `http://${window.location.hostname}:3000`,
+    createWebSocket: (url, protocols) => new WebSocket(url, protocols),
+    subscribeToConnectivity,
+    hideSplashScreen: () => {},
+    readToken: async () => localStorage.getItem(TOKEN_KEY),
+    writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    getLocationPermission,
+    getCurrentLocation,
+    pickPhotos,
+    pickAndCropPhoto: () => pickPhotos({ limit: 1 }),
+    takePhoto: () => pickPhotos({ limit: 1 }),
+    compressPhoto: async (photo) => photo,
+    pickDocument: async ({ mimeTypes }) => (await pickFiles(mimeTypes, 1))[0] ?? null,
+    createUploadPart,
+    shareFile: saveFile,
+    shareText: ({ message }) => navigator.clipboard.writeText(message),
+    copyText: (text) => navigator.clipboard.writeText(text),
+    openDialer: async (phone) => window.alert(`The phone would dial ${phone}.`),
+    openUrl: async (url) => void window.open(url),
+    openSettings: async () => window.alert("The phone would open its settings."),
+    playHaptic: () => {},
+    DatePicker,
+    DateTimePicker,
+    OptionPicker,
+    ListingsMap,
+    PinMap,
+  };
+}
+
+function subscribeToConnectivity(listener) {
+  const notify = () => listener(navigator.onLine);
+  window.addEventListener("online", notify);
+  window.addEventListener("offline", notify);
+  notify();
+  return () => {
+    window.removeEventListener("online", notify);
+    window.removeEventListener("offline", notify);
+  };
+}
+
+async function pickPhotos({ limit }) {
+  if (localStorage.getItem(PHOTO_PERMISSION_KEY) === "denied") {
+    throw new DeviceError("photo_permission_denied", `${PHOTO_PERMISSION_KEY} is "denied"`);
+  }
+  return pickFiles(["image/*"], limit);
+}

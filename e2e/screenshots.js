@@ -1,0 +1,102 @@
+// Usage: node e2e/screenshots.js [PATTERN ...]
+// Captures the scenarios of e2e/screens/ whose "file/name" matches a pattern, or all of them.
+const fs = require("node:fs");
+const path = require("node:path");
+const { findAccessibilityViolations } = require("./support/accessibility");
+const { getScreenshotName, writeContactSheet } = require("./support/contactSheet");
+const { startEnvironment } = require("./support/environment");
+const { PHONE_SIZES } = require("./support/phoneSizes");
+
+/**
+ * @typedef {object} Scenario
+ * @property {string} name Unique; the screenshots are named after it.
+ * @property {"seeker" | "provider" | "moderator" | "new"} [user] Signed out when omitted.
+ * @property {(context: {app, page, backend, user}) => Promise<void>} run Reaches the state.
+ */
+
+const SCENARIO_DIRECTORY = path.join(__dirname, "screens");
+const OUTPUT_DIRECTORY = path.resolve(__dirname, "../screenshots");
+const SEED_EMAILS = {
+  seeker: "maya@example.com",
+  provider: "daniel@example.com",
+  moderator: "morgan@example.com",
+};
+
+const seedUsersByRole = new Map();
+
+/** @returns {Scenario[]} */
+function loadScenarios(patterns) {
+  const matcher = new RegExp(patterns.join("|"));
+  return fs.readdirSync(SCENARIO_DIRECTORY).flatMap((fileName) => {
+    const scenarios = require(path.join(SCENARIO_DIRECTORY, fileName));
+    return scenarios.filter(({ name }) => matcher.test(`${path.parse(fileName).name}/${name}`));
+  });
+}
+
+async function getUser(backend, role) {
+  if (role === "new") {
+    return backend.signUp();
+  }
+  // One sign-in for each role stays below the rate limit.
+  if (!seedUsersByRole.has(role)) {
+    seedUsersByRole.set(role, await backend.signIn(SEED_EMAILS[role]));
+  }
+  return seedUsersByRole.get(role);
+}
+
+async function runScenario(scenario, app, backend) {
+  const user = scenario.user && (await getUser(backend, scenario.user));
+  if (user) {
+    await app.signInAs(user);
+  }
+  await scenario.run({ app, page: app.page, backend, user });
+}
+
+// A scenario that fails is still captured, since the picture usually shows the cause.
+async function captureScenario(scenario, { backend, createApp }) {
+  const app = await createApp();
+  const problems = [];
+  await runScenario(scenario, app, backend).catch((error) => problems.push(error.message));
+  for (const size of PHONE_SIZES) {
+    await app.setPhoneSize(size);
+    await app.waitUntilIdle();
+    await app.page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, getScreenshotName(scenario.name, size)),
+    });
+  }
+  problems.push(...app.errors, ...(await findAccessibilityViolations(app.page)));
+  await app.close();
+  return problems;
+}
+
+async function main() {
+  const patterns = process.argv.slice(2);
+  const scenarios = loadScenarios(patterns);
+  if (scenarios.length === 0) {
+    throw new Error(`No scenario matches ${patterns.join(" or ")}`);
+  }
+  const environment = await startEnvironment({ seed: true });
+  try {
+    for (const scenario of scenarios) {
+      const problems = await captureScenario(scenario, environment);
+      console.log(
+        [`${problems.length > 0 ? "FAIL" : "ok"} ${scenario.name}`, ...problems].join("\n  "),
+      );
+      if (problems.length > 0) {
+        process.exitCode = 1;
+      }
+    }
+    const sheetCount = await writeContactSheet({
+      browser: environment.browser,
+      outputDirectory: OUTPUT_DIRECTORY,
+      scenarioNames: scenarios.map(({ name }) => name),
+    });
+    console.log(
+      `Wrote index.html and sheet-1.png to sheet-${sheetCount}.png in ${OUTPUT_DIRECTORY}`,
+    );
+  } finally {
+    await environment.stop();
+  }
+}
+
+main();
