@@ -1,5 +1,6 @@
 const { once } = require("node:events");
 const http = require("node:http");
+const { attachSocketServer } = require("./realtime/socketServer");
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const IDLE_POLL_INTERVAL_MS = 50;
@@ -24,12 +25,13 @@ async function drainRequests(httpServer) {
  */
 async function startServer(context, app) {
   const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const socketServer = await attachSocketServer(context, httpServer);
   await once(httpServer.listen(context.config.port, context.config.host), "listening");
 
   return {
     port: httpServer.address().port,
     async close() {
-      await Promise.all([drainRequests(httpServer)]);
+      await Promise.all([drainRequests(httpServer), socketServer.close()]);
     },
   };
 }

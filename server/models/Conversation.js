@@ -1,16 +1,14 @@
+const { defineIdAttribute } = require("./attributes");
+
 module.exports = (sequelize, DataTypes) => {
-  const Conversation = sequelize.define(
-    "Conversation",
-    {
-      id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-      listingId: { type: DataTypes.UUID, allowNull: false },
-      seekerId: { type: DataTypes.UUID, allowNull: false },
-      providerId: { type: DataTypes.UUID, allowNull: false },
-      lastSequence: { type: DataTypes.INTEGER, allowNull: false, defaultValue: 0 },
-      lastMessageAt: { type: DataTypes.DATE, allowNull: false },
-    },
-    { tableName: "conversations" },
-  );
+  const Conversation = sequelize.define("Conversation", {
+    id: defineIdAttribute(),
+    listingId: DataTypes.UUID,
+    seekerId: DataTypes.UUID,
+    providerId: DataTypes.UUID,
+    lastSequence: DataTypes.INTEGER,
+    lastMessageAt: DataTypes.DATE,
+  });
 
   Conversation.associate = ({ Listing, Profile }) => {
     Conversation.belongsTo(Listing, { as: "listing", foreignKey: "listingId" });

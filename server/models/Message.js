@@ -1,18 +1,16 @@
+const { defineIdAttribute } = require("./attributes");
+
 module.exports = (sequelize, DataTypes) => {
-  const Message = sequelize.define(
-    "Message",
-    {
-      id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-      conversationId: { type: DataTypes.UUID, allowNull: false },
-      sequence: { type: DataTypes.INTEGER, allowNull: false },
-      senderId: { type: DataTypes.UUID, allowNull: false },
-      clientId: { type: DataTypes.UUID, allowNull: false },
-      body: DataTypes.TEXT,
-      sentAt: { type: DataTypes.DATE, allowNull: false },
-      readAt: DataTypes.DATE,
-    },
-    { tableName: "messages" },
-  );
+  const Message = sequelize.define("Message", {
+    id: defineIdAttribute(),
+    conversationId: DataTypes.UUID,
+    sequence: DataTypes.INTEGER,
+    senderId: DataTypes.UUID,
+    clientId: DataTypes.UUID,
+    body: DataTypes.TEXT,
+    sentAt: DataTypes.DATE,
+    readAt: DataTypes.DATE,
+  });
 
   Message.associate = ({ Conversation, Profile }) => {
     Message.belongsTo(Conversation, { as: "conversation", foreignKey: "conversationId" });
