@@ -1,0 +1,160 @@
+import { createMessageQueue } from "../../../src/services/realtime/messageQueue";
+import { createSocketConnection } from "../../../src/services/realtime/socketConnection";
+import { createFakeSocketServer } from "../../../test/fakeSocket";
+import { createMemoryStorage } from "../../../test/memoryStorage";
+
+function createQueue(storage) {
+  const server = createFakeSocketServer();
+  const connection = createSocketConnection({
+    apiUrl: "https://api.example.com",
+    token: "token",
+    createWebSocket: server.createWebSocket,
+  });
+  const onAcknowledged = jest.fn();
+  const queue = createMessageQueue({ connection, storage, onAcknowledged });
+  queue.start();
+  connection.connect();
+  return { server, queue, onAcknowledged };
+}
+
+async function createRestoredQueue(storage = createMemoryStorage()) {
+  const fixture = createQueue(storage);
+  await jest.advanceTimersByTimeAsync(0);
+  return fixture;
+}
+
+/** Each body is also its message's `clientId`. */
+function enqueueBodies(queue, bodies, threadKey = "thread-1") {
+  for (const body of bodies) {
+    queue.enqueueMessage({ clientId: body, body, threadKey, target: { listingId: threadKey } });
+  }
+}
+
+const getSentBodies = (server) => server.getPayloads("message.send").map(({ body }) => body);
+const getStatuses = (queue) => queue.getMessages().map(({ status }) => status);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("keeps a message queued while the socket is not open", async () => {
+  const { queue } = await createRestoredQueue();
+
+  enqueueBodies(queue, ["A"]);
+
+  expect(getStatuses(queue)).toEqual(["queued"]);
+});
+
+test("sends a message only after the previous one is acknowledged", async () => {
+  const { server, queue } = await createRestoredQueue();
+  server.acceptConnection();
+  enqueueBodies(queue, ["A", "B", "C"]);
+
+  server.emitEvent("message.ack", { clientId: "A" });
+
+  expect(getSentBodies(server)).toEqual(["A", "B"]);
+  expect(getStatuses(queue)).toEqual(["sending", "queued"]);
+});
+
+test("reports an acknowledged message once when the acknowledgement repeats", async () => {
+  const { server, queue, onAcknowledged } = await createRestoredQueue();
+  server.acceptConnection();
+  enqueueBodies(queue, ["A"]);
+
+  server.emitEvent("message.ack", { clientId: "A", id: "message-1" });
+  server.emitEvent("message.ack", { clientId: "A", id: "message-1" });
+
+  expect(onAcknowledged.mock.calls).toEqual([[{ clientId: "A", id: "message-1", body: "A" }]]);
+});
+
+test("sends messages queued before a restart once each, in order", async () => {
+  const storage = createMemoryStorage();
+  enqueueBodies((await createRestoredQueue(storage)).queue, ["A", "B", "C"]);
+  const { server, queue } = await createRestoredQueue(storage);
+
+  server.acceptConnection();
+  ["A", "B", "C"].forEach((clientId) => server.emitEvent("message.ack", { clientId }));
+
+  expect(getSentBodies(server)).toEqual(["A", "B", "C"]);
+  expect(queue.getMessages()).toEqual([]);
+});
+
+test("sends a message again after a restart that interrupted its sending", async () => {
+  const storage = createMemoryStorage();
+  const beforeRestart = await createRestoredQueue(storage);
+  beforeRestart.server.acceptConnection();
+  enqueueBodies(beforeRestart.queue, ["A"]);
+  const { server } = await createRestoredQueue(storage);
+
+  server.acceptConnection();
+
+  expect(getSentBodies(server)).toEqual(["A"]);
+});
+
+test("orders stored messages before one that is enqueued while storage is being read", async () => {
+  const storage = createMemoryStorage();
+  enqueueBodies((await createRestoredQueue(storage)).queue, ["A"]);
+  const { server, queue } = createQueue(storage);
+  server.acceptConnection();
+
+  enqueueBodies(queue, ["B"]);
+  await jest.advanceTimersByTimeAsync(0);
+  server.emitEvent("message.ack", { clientId: "A" });
+
+  expect(getSentBodies(server)).toEqual(["A", "B"]);
+});
+
+test("sends an unacknowledged message again with the same clientId after a reconnect", async () => {
+  const { server, queue } = await createRestoredQueue();
+  server.acceptConnection();
+  enqueueBodies(queue, ["A", "B"]);
+
+  server.closeConnection();
+  jest.advanceTimersToNextTimer();
+  server.acceptConnection();
+
+  expect(server.getPayloads("message.send")).toMatchObject([{ clientId: "A" }, { clientId: "A" }]);
+});
+
+test("reconnects when an acknowledgement takes over 15 s", async () => {
+  const { server, queue } = await createRestoredQueue();
+  server.acceptConnection();
+  enqueueBodies(queue, ["A"]);
+
+  jest.advanceTimersByTime(17_000);
+
+  expect(server.sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]);
+});
+
+describe("after the server rejects a message", () => {
+  async function createQueueWithRejection() {
+    const { server, queue } = await createRestoredQueue();
+    enqueueBodies(queue, ["A", "B"], "thread-1");
+    enqueueBodies(queue, ["C"], "thread-2");
+    server.acceptConnection();
+    server.emitEvent("message.error", { clientId: "A", code: "rate_limited" });
+    return { server, queue };
+  }
+
+  test("the later messages of its thread fail, and other threads continue", async () => {
+    const { queue } = await createQueueWithRejection();
+
+    expect(getStatuses(queue)).toEqual(["failed", "failed", "sending"]);
+  });
+
+  test("a retry sends the thread's messages in their original order", async () => {
+    const { server, queue } = await createQueueWithRejection();
+
+    queue.retryThread("thread-1");
+    ["C", "A"].forEach((clientId) => server.emitEvent("message.ack", { clientId }));
+
+    expect(getSentBodies(server)).toEqual(["A", "C", "A", "B"]);
+  });
+
+  test("a removed message leaves the queue", async () => {
+    const { queue } = await createQueueWithRejection();
+
+    queue.removeMessage("A");
+
+    expect(queue.getMessages()).toMatchObject([{ body: "B" }, { body: "C" }]);
+  });
+});

@@ -1,0 +1,71 @@
+/**
+ * A message that the server has not acknowledged.
+ *
+ * @typedef {object} QueuedMessage
+ * @property {string} clientId The server stores one message per sender and `clientId`.
+ * @property {string} threadKey Identifies the thread even before its conversation exists.
+ * @property {{conversationId: string} | {listingId: string} | {viewingRequestId: string}} target
+ * @property {object} threadPreview The listing and other party, for the Inbox row of a new thread.
+ * @property {string} body
+ * @property {string} queuedAt
+ * @property {"queued" | "sending" | "failed"} status
+ * @property {string | null} errorCode The code of `message.error`, while `status` is "failed".
+ */
+
+function setStatus(messages, isMatch, status, errorCode = null) {
+  if (!messages.some(isMatch)) {
+    return messages;
+  }
+  return messages.map((message) =>
+    isMatch(message) ? { ...message, status, errorCode } : message,
+  );
+}
+
+function requeueSending(messages) {
+  return setStatus(messages, ({ status }) => status === "sending", "queued");
+}
+
+/** The thread's later messages fail too: sending them would put them ahead of a retry. */
+function failThread(messages, clientId, errorCode) {
+  const rejectedMessage = messages.find((message) => message.clientId === clientId);
+  const isAffected = ({ threadKey, status }) =>
+    threadKey === rejectedMessage?.threadKey && status !== "failed";
+  return setStatus(messages, isAffected, "failed", errorCode);
+}
+
+/**
+ * @param {QueuedMessage[]} messages Oldest first.
+ * @returns {QueuedMessage[]}
+ */
+export function reduceMessageQueue(messages, action) {
+  switch (action.type) {
+    case "restored":
+      return [...requeueSending(action.messages), ...messages];
+    case "enqueued":
+      return [...messages, { ...action.message, status: "queued", errorCode: null }];
+    case "sendStarted":
+      return setStatus(messages, ({ clientId }) => clientId === action.clientId, "sending");
+    case "connectionLost":
+      return requeueSending(messages);
+    case "rejected":
+      return failThread(messages, action.clientId, action.errorCode);
+    case "retried":
+      return setStatus(
+        messages,
+        ({ threadKey, status }) => threadKey === action.threadKey && status === "failed",
+        "queued",
+      );
+    case "removed":
+      return messages.filter(({ clientId }) => clientId !== action.clientId);
+    default:
+      throw new Error(`Unknown message queue action type "${action.type}"`);
+  }
+}
+
+/** One message is in flight at a time, which keeps the order across reconnects. */
+export function findNextMessage(messages) {
+  if (messages.some(({ status }) => status === "sending")) {
+    return undefined;
+  }
+  return messages.find(({ status }) => status === "queued");
+}
