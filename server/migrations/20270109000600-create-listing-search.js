@@ -1,0 +1,146 @@
+// An amenity's position is its bit in amenity_mask. A new amenity needs a migration that appends
+// it; a test compares this list with the contract.
+const FUNCTIONS_SQL = `
+  CREATE EXTENSION IF NOT EXISTS unaccent;
+  CREATE EXTENSION IF NOT EXISTS btree_gin;
+
+  CREATE FUNCTION to_amenity_mask(amenities text[]) RETURNS integer IMMUTABLE PARALLEL SAFE
+  RETURN (
+    SELECT coalesce(bit_or(1 << position::integer), 0)
+    FROM unnest(ARRAY[
+      'wifi', 'pet_friendly', 'meeting_rooms', 'phone_booths', 'kitchen', 'coffee', 'printing',
+      'reception', 'mail_handling', 'access_24_7', 'air_conditioning', 'natural_light', 'parking',
+      'bike_storage', 'showers', 'wheelchair_accessible', 'outdoor_space', 'cleaning'
+    ]) WITH ORDINALITY AS known (amenity, position)
+    WHERE amenity = ANY (amenities)
+  );
+
+  CREATE FUNCTION to_period_rank(price_period text) RETURNS integer IMMUTABLE PARALLEL SAFE
+  RETURN array_position(ARRAY['month', 'day', 'hour'], price_period);
+
+  CREATE FUNCTION to_plain_words(content text) RETURNS text IMMUTABLE PARALLEL SAFE
+  RETURN regexp_replace(unaccent(content), '[[:punct:]]', ' ', 'g');
+
+  -- Hyphenated words are also stored joined, so that "coworking" finds "co-working".
+  CREATE FUNCTION to_keywords(content text) RETURNS tsvector IMMUTABLE PARALLEL SAFE
+  RETURN strip(to_tsvector('simple', to_plain_words(content || ' ' || replace(content, '-', ''))));
+
+  -- plainto_tsquery quotes every word, so ":*" after the last quote makes that word a prefix.
+  CREATE FUNCTION to_keyword_query(content text) RETURNS tsquery IMMUTABLE PARALLEL SAFE
+  RETURN regexp_replace(
+    plainto_tsquery('simple', to_plain_words(content))::text, '''$', ''':*'
+  )::tsquery;
+`;
+
+// listing_search holds the verified listings only, in types that are fast to compare.
+const TABLES_SQL = `
+  CREATE VIEW listing_search_source AS
+  SELECT
+    id,
+    first_verified_at::timestamptz(3),
+    lat,
+    lng,
+    point(lng, lat) AS location,
+    price::double precision,
+    size_sqm::double precision,
+    to_period_rank(price_period) AS period_rank,
+    capacity,
+    available_from,
+    to_amenity_mask(amenities) AS amenity_mask,
+    furnished,
+    type,
+    city COLLATE "C",
+    to_keywords(concat_ws(' ', title, description, district, address)) AS keywords
+  FROM listings
+  WHERE status = 'verified';
+
+  -- Index-only scans need a current visibility map, so autovacuum runs after few changes.
+  CREATE TABLE listing_search (LIKE listing_search_source, PRIMARY KEY (id))
+  WITH (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
+
+  -- With the default target, the planner takes an absent word for a common one.
+  ALTER TABLE listing_search ALTER keywords SET STATISTICS 1000;
+
+  -- A city's count is the sum of its rows.
+  CREATE TABLE city_listing_counts (
+    id integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    city text NOT NULL,
+    listing_count integer NOT NULL
+  );
+  CREATE INDEX city_listing_counts_city ON city_listing_counts (city);
+  CREATE INDEX city_listing_counts_largest ON city_listing_counts (listing_count);
+`;
+
+const TRIGGER_SQL = `
+  -- A transaction that finds the city's rows locked adds another. Waiting instead would deadlock
+  -- two transactions that change the same cities in different orders.
+  CREATE PROCEDURE add_to_city_count(target_city text, difference integer) LANGUAGE plpgsql AS $$
+  BEGIN
+    UPDATE city_listing_counts SET listing_count = listing_count + difference
+    WHERE id = (
+      SELECT id FROM city_listing_counts WHERE city = target_city
+      ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED
+    );
+    IF NOT FOUND THEN
+      INSERT INTO city_listing_counts (city, listing_count) VALUES (target_city, difference);
+    END IF;
+  END $$;
+
+  CREATE FUNCTION update_listing_search() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    IF OLD.status = 'verified' THEN
+      DELETE FROM listing_search WHERE id = OLD.id;
+      CALL add_to_city_count(OLD.city, -1);
+    END IF;
+    IF NEW.status = 'verified' THEN
+      INSERT INTO listing_search SELECT * FROM listing_search_source WHERE id = NEW.id;
+      CALL add_to_city_count(NEW.city, 1);
+    END IF;
+    RETURN NULL;
+  END $$;
+
+  CREATE TRIGGER update_listing_search AFTER INSERT OR UPDATE OR DELETE ON listings
+  FOR EACH ROW EXECUTE FUNCTION update_listing_search();
+`;
+
+const KEY_COLUMNS_BY_INDEX = {
+  newest: ["first_verified_at", "id"],
+  price: ["period_rank", "price", "id"],
+  size: ["size_sqm", "id"],
+  city_newest: ["city", "first_verified_at", "id"],
+  city_price: ["city", "period_rank", "price", "id"],
+  city_size: ["city", "size_sqm", "id"],
+  coordinates: ["lat", "lng"],
+};
+
+const COVERED_COLUMNS = [
+  ...["id", "first_verified_at", "lat", "lng", "location", "price", "size_sqm", "period_rank"],
+  ...["capacity", "available_from", "amenity_mask", "furnished", "type"],
+];
+
+// Each index covers every filter but the keywords, so a scan that rejects rows reads no table page.
+function buildCoveringIndexSql([name, keyColumns]) {
+  const includedColumns = COVERED_COLUMNS.filter((column) => !keyColumns.includes(column));
+  return `CREATE INDEX listing_search_${name} ON listing_search (${keyColumns.join(", ")})
+    INCLUDE (${includedColumns.join(", ")});`;
+}
+
+const INDEXES_SQL = `
+  ${Object.entries(KEY_COLUMNS_BY_INDEX).map(buildCoveringIndexSql).join("\n")}
+  CREATE INDEX listing_search_keywords ON listing_search USING gin (city, keywords)
+    WITH (fastupdate = off);
+`;
+
+module.exports = {
+  up: (queryInterface) =>
+    queryInterface.sequelize.query(FUNCTIONS_SQL + TABLES_SQL + TRIGGER_SQL + INDEXES_SQL),
+
+  down: (queryInterface) =>
+    queryInterface.sequelize.query(`
+      DROP TRIGGER update_listing_search ON listings;
+      DROP TABLE listing_search, city_listing_counts;
+      DROP VIEW listing_search_source;
+      DROP ROUTINE update_listing_search, add_to_city_count, to_keyword_query, to_keywords,
+        to_plain_words, to_period_rank, to_amenity_mask;
+    `),
+};
