@@ -1,6 +1,8 @@
 module.exports = {
   up: (queryInterface) =>
     queryInterface.sequelize.query(`
+      CREATE EXTENSION IF NOT EXISTS unaccent;
+
       -- Content columns are nullable because a draft may be incomplete.
       CREATE TABLE listings (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -39,13 +41,22 @@ module.exports = {
       CREATE UNIQUE INDEX listings_external_id ON listings (provider_id, external_id)
         WHERE external_id IS NOT NULL;
 
+      -- A photo without a position is detached: uploaded ahead of an edit, or removed by one. It is
+      -- deleted after expires_at, unless the listing's verified_version still shows it. Copies of a
+      -- photo share one path.
       CREATE TABLE listing_photos (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,
         path text NOT NULL,
-        position integer NOT NULL
+        fingerprint bigint,
+        position integer,
+        expires_at timestamptz,
+        CHECK ((position IS NULL) = (expires_at IS NOT NULL))
       );
       CREATE INDEX listing_photos_listing ON listing_photos (listing_id, position);
+      CREATE INDEX listing_photos_path ON listing_photos (path);
+      CREATE INDEX listing_photos_expiry ON listing_photos (expires_at)
+        WHERE expires_at IS NOT NULL;
     `),
 
   down: (queryInterface) => queryInterface.sequelize.query("DROP TABLE listing_photos, listings"),

@@ -1,3 +1,4 @@
+const { Op } = require("sequelize");
 const { defineIdAttribute, defineNumericAttribute } = require("./attributes");
 
 module.exports = (sequelize, DataTypes) => {
@@ -37,7 +38,11 @@ module.exports = (sequelize, DataTypes) => {
 
   Listing.associate = ({ ListingPhoto, Profile }) => {
     Listing.belongsTo(Profile, { as: "provider", foreignKey: "providerId" });
-    Listing.hasMany(ListingPhoto, { as: "photos", foreignKey: "listingId" });
+    Listing.hasMany(ListingPhoto, {
+      as: "photos",
+      foreignKey: "listingId",
+      scope: { position: { [Op.ne]: null } },
+    });
   };
 
   return Listing;

@@ -363,16 +363,13 @@ components:
 
     ListingPhotoUpload:
       type: object
+      description: A JPEG, PNG or WebP image.
+      x-max-pixels: 100000000
+      x-stored-side-pixels: 1600
       additionalProperties: false
       required: [photo]
       properties:
-        photo:
-          type: string
-          format: binary
-          description: A JPEG, PNG or WebP image.
-          x-max-bytes: 10485760
-          x-max-pixels: 100000000
-          x-stored-side-pixels: 1600
+        photo: { $ref: "#/components/schemas/UploadedFile" }
 
     ListingPhoto:
       type: object
@@ -484,7 +481,6 @@ components:
         createdAt: { $ref: "#/components/schemas/Instant" }
         verifiedAt:
           anyOf: [{ $ref: "#/components/schemas/Instant" }, { type: "null" }]
-          description: The first verification.
         provider: { $ref: "#/components/schemas/ListingProvider" }
         allowedActions: { type: array, items: { $ref: "#/components/schemas/ListingAction" } }
         openViewingRequest:
