@@ -8,7 +8,9 @@ import { SnackbarProvider } from "./components/shared/SnackbarProvider";
 import { AuthProvider, useAuth } from "./context/AuthContext";
 import { DeviceProvider } from "./context/DeviceContext";
 import { FormattersProvider } from "./context/FormattersContext";
+import { MessageQueueProvider } from "./context/MessageQueueContext";
 import { QueryProvider } from "./context/QueryProvider";
+import { SocketProvider } from "./context/SocketContext";
 import { colors } from "./theme/theme";
 
 /** Every provider that does not depend on navigation. */
@@ -36,11 +38,15 @@ function SessionProviders({ children }) {
 
   return (
     <QueryProvider key={generation}>
-      <FormattersProvider>
-        <SnackbarProvider>
-          <ConfirmProvider>{children}</ConfirmProvider>
-        </SnackbarProvider>
-      </FormattersProvider>
+      <SocketProvider>
+        <MessageQueueProvider>
+          <FormattersProvider>
+            <SnackbarProvider>
+              <ConfirmProvider>{children}</ConfirmProvider>
+            </SnackbarProvider>
+          </FormattersProvider>
+        </MessageQueueProvider>
+      </SocketProvider>
     </QueryProvider>
   );
 }

@@ -10,9 +10,9 @@ const ACK_TIMEOUT_MS = 15_000;
  *
  * @param {object} options
  * @param {ReturnType<import("./socketConnection").createSocketConnection>} options.connection
- * @param {{readItem: Function, writeItem: Function}} options.storage The account's storage.
- * @param {(message: object) => void} options.onAcknowledged Receives the payload of `message.ack`
- *   and the body, just before the message leaves the queue.
+ * @param {import("../storage/accountStorage").AccountStorage} options.storage
+ * @param {(message: object, ack: object) => void} options.onAcknowledged Called with the payload of
+ *   `message.ack`, just before the message leaves the queue.
  * @param {number} [options.ackTimeoutMs]
  */
 export function createMessageQueue({
@@ -26,16 +26,20 @@ export function createMessageQueue({
   let isRestored = false;
   let ackTimer = null;
 
+  function storeMessages() {
+    // An earlier write would replace the stored messages before they are read.
+    if (!isRestored) return;
+    // After a failed write, as on a full disk, the messages are still sent from memory.
+    storage.writeItem(STORAGE_KEY, messages).catch(() => {});
+  }
+
   function dispatch(action) {
     const nextMessages = reduceMessageQueue(messages, action);
     if (nextMessages === messages) {
       return;
     }
     messages = nextMessages;
-    // An earlier write would replace the stored messages before they are read.
-    if (isRestored) {
-      storage.writeItem(STORAGE_KEY, messages);
-    }
+    storeMessages();
     listeners.forEach((listener) => listener());
     sendNextMessage();
   }
@@ -61,7 +65,7 @@ export function createMessageQueue({
     const message = findSendingMessage(ack.clientId);
     if (message !== undefined) {
       clearTimeout(ackTimer);
-      onAcknowledged({ ...ack, body: message.body });
+      onAcknowledged(message, ack);
       dispatch({ type: "removed", clientId: ack.clientId });
     }
   }

@@ -8,6 +8,8 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 export const SOCKET_OPENED = "socket.opened";
 export const SOCKET_CLOSED = "socket.closed";
 
+export const TOKEN_REVOKED_CLOSE_CODE = 4401;
+
 /** Jitter keeps the clients of a restarted server from reconnecting at the same instant. */
 function calculateReconnectDelay(failureCount) {
   const jitterFactor = 1 + Math.random() * MAX_JITTER_RATIO;
