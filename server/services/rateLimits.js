@@ -13,6 +13,10 @@ const CONSUME_SQL = `
   WHERE counter.expires_at <= $4 OR counter.hit_count + $2 <= $5
   RETURNING hit_count`;
 
+function hashKey(rule, subject) {
+  return createHash("sha256").update(`${rule.name}:${subject}`).digest("base64url");
+}
+
 /**
  * Counts an action against a fixed window that all server processes share, and throws a
  * RateLimitError when the window is full. Refused actions are not counted.
@@ -26,8 +30,7 @@ const CONSUME_SQL = `
 async function consumeRateLimit(context, rule, subject, { cost = 1, transaction } = {}) {
   if (cost > rule.limit) throw new RateLimitError(rule);
   const now = context.clock.now();
-  const keyHash = createHash("sha256").update(`${rule.name}:${subject}`).digest("base64url");
-  const bind = [keyHash, cost, addMilliseconds(now, rule.windowMs), now, rule.limit];
+  const bind = [hashKey(rule, subject), cost, addMilliseconds(now, rule.windowMs), now, rule.limit];
 
   const rows = transaction
     ? await context.sequelize.query(CONSUME_SQL, { bind, transaction, type: "SELECT" })
@@ -35,4 +38,17 @@ async function consumeRateLimit(context, rule, subject, { cost = 1, transaction 
   if (rows.length === 0) throw new RateLimitError(rule);
 }
 
-module.exports = { consumeRateLimit };
+/**
+ * Clears a subject's count.
+ * @param {import("../context").Context} context
+ * @param {RateLimitRule} rule
+ * @param {string} subject
+ * @returns {Promise<void>}
+ */
+async function resetRateLimit(context, rule, subject) {
+  await context.queryPrepared("DELETE FROM rate_limits WHERE key_hash = $1", [
+    hashKey(rule, subject),
+  ]);
+}
+
+module.exports = { consumeRateLimit, resetRateLimit };

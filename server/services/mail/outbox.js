@@ -24,6 +24,11 @@ async function enqueueMail(context, { userId, actorId, message }, transaction) {
   );
 }
 
+/**
+ * Tells whether the SMTP server permanently refused the recipient's address.
+ * @param {Error} error
+ * @returns {boolean}
+ */
 function isRecipientRejected(error) {
   return error.command === "RCPT TO" && error.responseCode >= 550;
 }
@@ -73,4 +78,4 @@ async function deliverQueuedMail(context, signal) {
   }
 }
 
-module.exports = { enqueueMail, deliverQueuedMail };
+module.exports = { enqueueMail, isRecipientRejected, deliverQueuedMail };
