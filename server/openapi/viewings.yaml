@@ -249,19 +249,16 @@ components:
 
     CheckDocumentType:
       type: string
+      description: The format of a document, which is deleted x-retention-days after the decision.
       enum: [application/pdf, image/jpeg, image/png]
+      x-retention-days: 30
 
     BackgroundCheckInput:
       type: object
       additionalProperties: false
       required: [document, consent]
       properties:
-        document:
-          type: string
-          format: binary
-          description: A PDF, JPEG or PNG file, deleted x-retention-days after the decision.
-          x-max-bytes: 10485760
-          x-retention-days: 30
+        document: { $ref: "#/components/schemas/UploadedFile" }
         consent: { type: string, enum: ["true"] }
 
     BackgroundCheck:

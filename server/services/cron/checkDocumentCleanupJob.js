@@ -1,0 +1,7 @@
+const { cleanUpCheckDocuments } = require("../screening/checkDocuments");
+
+module.exports = {
+  name: "checkDocumentCleanup",
+  schedule: "43 * * * *",
+  run: cleanUpCheckDocuments,
+};

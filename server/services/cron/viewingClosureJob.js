@@ -1,0 +1,3 @@
+const { closeDueViewings } = require("../viewings/viewingSchedule");
+
+module.exports = { name: "viewingClosure", schedule: "* * * * *", run: closeDueViewings };

@@ -1,0 +1,3 @@
+const { sendViewingReminders } = require("../viewings/viewingSchedule");
+
+module.exports = { name: "viewingReminder", schedule: "* * * * *", run: sendViewingReminders };
