@@ -7,14 +7,22 @@ import { Touchable } from "./Touchable";
  * A 44-point icon-only button; `label` is its accessible name. `variant` is plain, outlined
  * (beside secondary buttons), round or floating (over a photo or map).
  */
-export function IconButton({ icon, label, variant = "plain", color, style, ...touchableProps }) {
+export function IconButton({
+  icon,
+  label,
+  variant = "plain",
+  iconSize = variant === "plain" ? 22 : 20,
+  color,
+  style,
+  ...touchableProps
+}) {
   return (
     <Touchable
       accessibilityLabel={label}
       style={[styles.button, styles[variant], style]}
       {...touchableProps}
     >
-      <Icon name={icon} size={variant === "plain" ? 22 : 20} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
     </Touchable>
   );
 }

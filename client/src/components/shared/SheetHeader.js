@@ -7,7 +7,7 @@ import { IconButton } from "./IconButton";
 export function SheetHeader({ title, onClose }) {
   return (
     <View style={styles.header}>
-      <View style={styles.handle} />
+      <SheetHandle />
       <View style={styles.titleRow}>
         <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
           {title}
@@ -18,9 +18,12 @@ export function SheetHeader({ title, onClose }) {
   );
 }
 
+export function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
 const styles = StyleSheet.create({
   header: {
-    paddingTop: 6,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     borderBottomWidth: 1,
@@ -29,6 +32,7 @@ const styles = StyleSheet.create({
   },
   handle: {
     alignSelf: "center",
+    marginTop: 6,
     width: 36,
     height: 4,
     borderRadius: radius.full,

@@ -1,0 +1,20 @@
+import { createBottomSheetScrollableComponent, SCROLLABLE_TYPE } from "@gorhom/bottom-sheet";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { createAnimatedComponent } from "react-native-reanimated";
+import { KEYBOARD_BOTTOM_OFFSET } from "./FormScrollView";
+
+const KeyboardAwareSheetScrollView = createBottomSheetScrollableComponent(
+  SCROLLABLE_TYPE.SCROLLVIEW,
+  createAnimatedComponent(KeyboardAwareScrollView),
+);
+
+/** A `FullSheet`'s scroll view: it shares the drag gesture, and stays clear of the keyboard. */
+export function SheetScrollView(scrollViewProps) {
+  return (
+    <KeyboardAwareSheetScrollView
+      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      {...scrollViewProps}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { LISTING_TYPE_LABELS } from "./listingLabels";
+
+// Cents are noise in a derived price of this size or more.
+const ROUNDED_PRICE_THRESHOLD = 50;
+
+const joinParts = (parts, separator = " · ") => parts.filter(Boolean).join(separator);
+
+/** "Per person", or "Whole space · $520 per person". */
+export function describePriceBasis({ priceBasis, pricePerPerson, capacity }, { formatPrice }) {
+  if (priceBasis === "per_person") return "Per person";
+  if (capacity === 1) return "Whole space";
+  const price =
+    pricePerPerson < ROUNDED_PRICE_THRESHOLD ? pricePerPerson : Math.round(pricePerPerson);
+  return `Whole space · ${formatPrice(price)} per person`;
+}
+
+/** "Team office · 10 people · 68 m²". A per-person listing's capacity is the seats on offer. */
+export function describeSpace(listing, { formatCount, formatSize }) {
+  const capacity =
+    listing.priceBasis === "per_person"
+      ? formatCount(listing.capacity, "seat")
+      : formatCount(listing.capacity, "person", "people");
+  return joinParts([LISTING_TYPE_LABELS[listing.type], capacity, formatSize(listing.sizeSqm)]);
+}
+
+/** "Flatiron · New York, NY", preceded by the distance in a radius search. */
+export function describeLocation({ district, city, distanceKm }, { formatDistance }) {
+  const distance = distanceKm !== undefined && `${formatDistance(distanceKm)} away`;
+  // The default district is the postal place name, which is often the city's own name.
+  const isDistrictRedundant = city.startsWith(`${district},`);
+  return joinParts([distance, !isDistrictRedundant && district, city]);
+}
+
+/** The accessible name of a card: its text, with the title first. */
+export function describeCard(listing, formatters) {
+  const parts = [
+    listing.title,
+    `${formatters.formatPrice(listing.price)} per ${listing.pricePeriod}`,
+    describePriceBasis(listing, formatters),
+    describeSpace(listing, formatters),
+    describeLocation(listing, formatters),
+    "Verified",
+    listing.isNew && "New today",
+  ];
+  return joinParts(parts, ", ");
+}
