@@ -448,7 +448,7 @@ components:
 
     PriceIndicator:
       type: object
-      description: The price beside verified listings of the same city, type and price period.
+      description: The price beside comparable verified listings of other providers in the city.
       additionalProperties: false
       required: [flagged, unit, unitPrice, medianUnitPrice, comparableCount]
       properties:

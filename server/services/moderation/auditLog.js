@@ -13,6 +13,7 @@ const MAX_HISTORY_LENGTH = 50;
  * @param {number} [event.revision] The listing revision that was decided.
  * @param {string} [event.reason]
  * @param {import("../../context").Transaction} [transaction]
+ * @returns {Promise<void>}
  */
 async function recordAuditEvent(context, event, transaction) {
   await context.models.AuditEvent.create(
@@ -22,19 +23,20 @@ async function recordAuditEvent(context, event, transaction) {
 }
 
 /**
- * The log stores ids only, so the name of each actor is joined when the history is read.
+ * The log stores ids only, so each actor's profile is joined when the events are read.
  *
  * @param {import("../../context").Context} context
- * @param {string} itemId
- * @returns {Promise<object[]>} The latest audit events of the item, newest first.
+ * @param {import("sequelize").WhereOptions} where
+ * @param {number} [limit]
+ * @returns {Promise<object[]>} AuditEvent rows, newest first.
  */
-function listItemHistory(context, itemId) {
+function listAuditEvents(context, where, limit = MAX_HISTORY_LENGTH) {
   return context.models.AuditEvent.findAll({
-    where: { itemId },
-    include: { association: "actor", attributes: ["id", "displayName"] },
+    where,
+    include: "actor",
     order: [["id", "DESC"]],
-    limit: MAX_HISTORY_LENGTH,
+    limit,
   });
 }
 
-module.exports = { listItemHistory, recordAuditEvent };
+module.exports = { listAuditEvents, recordAuditEvent };

@@ -1,0 +1,5 @@
+module.exports = (sequelize, DataTypes) =>
+  sequelize.define("SuspendedListing", {
+    listingId: { type: DataTypes.UUID, primaryKey: true },
+    previousStatus: DataTypes.TEXT,
+  });
