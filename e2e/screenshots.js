@@ -10,7 +10,7 @@ const { PHONE_SIZES } = require("./support/phoneSizes");
 /**
  * @typedef {object} Scenario
  * @property {string} name Unique; the screenshots are named after it.
- * @property {"seeker" | "provider" | "moderator" | "new"} [user] Signed out when omitted.
+ * @property {"seeker" | "provider" | "moderator" | "new" | "guest"} [user] Omitted: first launch.
  * @property {(context: {app, page, backend, user}) => Promise<void>} run Reaches the state.
  */
 
@@ -45,8 +45,11 @@ async function getUser(backend, role) {
 }
 
 async function runScenario(scenario, app, backend) {
-  const user = scenario.user && (await getUser(backend, scenario.user));
-  if (user) {
+  let user;
+  if (scenario.user === "guest") {
+    await app.browseAsGuest();
+  } else if (scenario.user) {
+    user = await getUser(backend, scenario.user);
     await app.signInAs(user);
   }
   await scenario.run({ app, page: app.page, backend, user });

@@ -4,6 +4,7 @@ import { cleanupAsync, renderAsync } from "@testing-library/react-native";
 import WebSocket from "ws";
 import { startBackend } from "../../e2e/support/backend";
 import { App } from "../src/App";
+import { writeSession } from "../src/services/storage/sessionStorage";
 import { createFakeDevice } from "./fakeDevice";
 
 /**
@@ -14,6 +15,8 @@ import { createFakeDevice } from "./fakeDevice";
 export function setUpBackend() {
   const backend = {};
   beforeAll(async () => {
+    // Responses and socket events arrive at any time, so their updates cannot be wrapped in act.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     Object.assign(backend, await startBackend());
   });
   afterAll(() => backend.stop?.());
@@ -29,11 +32,10 @@ export function setUpBackend() {
 export async function launchApp(backend, { user, ...deviceOverrides } = {}) {
   await cleanupAsync();
   await AsyncStorage.clear();
-  const device = createConnectedDevice({
-    apiUrl: backend.url,
-    token: user?.token,
-    ...deviceOverrides,
-  });
+  const device = createConnectedDevice({ apiUrl: backend.url, ...deviceOverrides });
+  if (user) {
+    await writeSession(device, user);
+  }
   await renderAsync(<App device={device} />);
   return device;
 }

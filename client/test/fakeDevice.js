@@ -5,14 +5,14 @@ import { FakeDatePicker, FakeListingsMap, FakeOptionPicker, FakePinMap } from ".
  * Returns a device whose functions are Jest mocks. Its pickers behave as if cancelled, and its
  * socket never connects. `setOnline` changes the connectivity that it reports.
  *
- * @param {Partial<import("../src/context/DeviceContext").Device> & {token?: string, isOnline?: boolean}} [options]
+ * @param {Partial<import("../src/context/DeviceContext").Device> & {isOnline?: boolean}} [options]
  */
-export function createFakeDevice({ token = null, isOnline = true, ...overrides } = {}) {
+export function createFakeDevice({ isOnline = true, ...overrides } = {}) {
   return {
     apiUrl: "http://api.test",
     createWebSocket: jest.fn(() => Object.assign(new EventTarget(), { send() {}, close() {} })),
     ...createFakeConnectivity(isOnline),
-    ...createFakeTokenStorage(token),
+    ...createFakeTokenStorage(),
     hideSplashScreen: jest.fn(),
     getLocationPermission: jest.fn(async () => "undetermined"),
     getCurrentLocation: jest.fn(async () => ({ lat: 40.7411, lng: -73.9897 })),
@@ -54,8 +54,8 @@ function createFakeConnectivity(isInitiallyOnline) {
   };
 }
 
-function createFakeTokenStorage(initialToken) {
-  let storedToken = initialToken;
+function createFakeTokenStorage() {
+  let storedToken = null;
   return {
     readToken: jest.fn(async () => storedToken),
     writeToken: jest.fn(async (token) => {

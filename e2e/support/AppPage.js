@@ -46,8 +46,14 @@ class AppPage {
   }
 
   /** Makes the next `open` start with the user's session. */
-  signInAs(user) {
-    return this.#storeBeforeLoad("preview.token", user.token);
+  async signInAs({ token, profile }) {
+    await this.#storeBeforeLoad("preview.token", token);
+    await this.#storeBeforeLoad("session:profile", JSON.stringify(profile));
+  }
+
+  /** Makes the next `open` skip Welcome. */
+  browseAsGuest() {
+    return this.#storeBeforeLoad("session:hasChosenGuest", "true");
   }
 
   /** Makes the photo pickers fail from the next `open`. */
@@ -158,7 +164,7 @@ class AppPage {
   }
 
   #storeBeforeLoad(key, value) {
-    return this.page.addInitScript(`localStorage.setItem("${key}", "${value}")`);
+    return this.page.addInitScript((entry) => localStorage.setItem(...entry), [key, value]);
   }
 }
 

@@ -1,4 +1,5 @@
 const libraryMock = require("@gorhom/bottom-sheet/mock");
+const { Portal, PortalProvider } = require("@gorhom/portal");
 const { useImperativeHandle, useRef, useState } = require("react");
 
 function BottomSheet({ handleComponent: Handle, footerComponent: Footer, children }) {
@@ -31,12 +32,21 @@ function BottomSheetModal({ ref, onDismiss, ...props }) {
 
   useImperativeHandle(ref, () => ({ present, dismiss, close: dismiss }));
 
-  return isPresented ? <BottomSheet {...props} /> : null;
+  if (!isPresented) {
+    return null;
+  }
+  // Like the real modal, it renders at the provider, outside the contexts of its parent.
+  return (
+    <Portal>
+      <BottomSheet {...props} />
+    </Portal>
+  );
 }
 
 module.exports = {
   ...libraryMock,
   __esModule: true,
   BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
   BottomSheetFooter: ({ children }) => children,
 };

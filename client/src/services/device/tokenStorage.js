@@ -3,13 +3,8 @@ import * as SecureStore from "expo-secure-store";
 const TOKEN_KEY = "floorlark.token";
 
 /** @returns {Promise<string | null>} */
-export async function readToken() {
-  try {
-    return await SecureStore.getItemAsync(TOKEN_KEY);
-  } catch {
-    // Android cannot decrypt the entry after its keystore was reset; the user signs in again.
-    return null;
-  }
+export function readToken() {
+  return SecureStore.getItemAsync(TOKEN_KEY);
 }
 
 /** @param {string} token */

@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useDevice } from "../../context/DeviceContext";
+import { useSnackbar } from "../../context/SnackbarContext";
+import { useRequireOnline } from "../../hooks/useRequireOnline";
+import { useRequireSignIn } from "../../hooks/useRequireSignIn";
+import { useCreateSavedSearch, useSavedSearches } from "../../hooks/useSavedSearches";
+import { getFilterKey, suggestSearchName } from "../../utils/savedSearches";
+import { Button } from "../shared/Button";
+import { TextButton } from "../shared/TextButton";
+import { SearchNameSheet } from "./SearchNameSheet";
+
+const SAVE_LABELS = { text: "Save search", button: "Tell me when one is listed" };
+
+/**
+ * Saves `filter`, which has the shape of the API's SearchFilter. `variant` is text, for a result
+ * header, or button, for an empty state.
+ */
+export function SaveSearchButton({ filter, placeLabel = null, variant = "text" }) {
+  const navigation = useNavigation();
+  const { playHaptic } = useDevice();
+  const showSnackbar = useSnackbar();
+  const requireOnline = useRequireOnline();
+  const requireSignIn = useRequireSignIn();
+  const { data: savedSearches = [] } = useSavedSearches();
+  const createMutation = useCreateSavedSearch();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const filterKey = getFilterKey(filter);
+  const isSaved = savedSearches.some((search) => getFilterKey(search.filter) === filterKey);
+
+  const openSheet = () => requireOnline(() => requireSignIn(() => setIsSheetVisible(true)));
+  const openSavedSearches = () => navigation.navigate("Saved", { section: "searches" });
+
+  function handleSaved() {
+    setIsSheetVisible(false);
+    playHaptic("success");
+    showSnackbar("Saved. We'll tell you about new matches.", {
+      actionLabel: "View",
+      onAction: openSavedSearches,
+    });
+  }
+
+  const buttonProps = isSaved
+    ? { icon: "check", label: "Search saved", onPress: openSavedSearches }
+    : { icon: "bell", label: SAVE_LABELS[variant], onPress: openSheet };
+
+  return (
+    <>
+      {variant === "text" ? (
+        <TextButton {...buttonProps} />
+      ) : (
+        <Button variant="secondary" {...buttonProps} />
+      )}
+      <SearchNameSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title="Save this search"
+        hint="You get a notification when a new space matches, and at most one email a day."
+        subjectKey={filterKey}
+        initialText={suggestSearchName(filter, placeLabel)}
+        submitLabel="Save and get alerts"
+        mutation={createMutation}
+        onSubmit={(name) =>
+          createMutation.mutate({ name, filter, placeLabel }, { onSuccess: handleSaved })
+        }
+      />
+    </>
+  );
+}

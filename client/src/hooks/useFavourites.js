@@ -1,0 +1,111 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useAuth } from "../context/AuthContext";
+import { useSnackbar } from "../context/SnackbarContext";
+import {
+  addFavourite,
+  fetchFavouriteIds,
+  fetchFavourites,
+  removeFavourite,
+  updateFavouriteNote,
+} from "../services/api/favouritesApi";
+import { getErrorMessage } from "../utils/errorMessages/getErrorMessage";
+import { CURSOR_PAGINATION } from "../utils/pagination";
+
+const FAVOURITES_KEY = ["favourites"];
+const IDS_KEY = [...FAVOURITES_KEY, "ids"];
+const LIST_KEY = [...FAVOURITES_KEY, "list"];
+
+export function useFavourites() {
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: LIST_KEY,
+    queryFn: ({ pageParam }) => fetchFavourites(pageParam),
+    meta: { persist: true },
+  });
+}
+
+/** Re-renders its caller only when this one listing is saved or removed. */
+export function useIsFavourite(listingId) {
+  const { isSignedIn } = useAuth();
+  const { data } = useQuery({
+    queryKey: IDS_KEY,
+    queryFn: fetchFavouriteIds,
+    select: (listingIds) => listingIds.includes(listingId),
+    enabled: isSignedIn,
+    meta: { persist: true },
+  });
+  return data ?? false;
+}
+
+/**
+ * Returns `setFavourite({listingId, isFavourite, note?})`, which shows its result at once and
+ * rolls back on failure. `note` restores the note of a removed favourite.
+ */
+export function useSetFavourite() {
+  const queryClient = useQueryClient();
+  const showSnackbar = useSnackbar();
+
+  const { mutate } = useMutation({
+    mutationKey: FAVOURITES_KEY,
+    // Rapid taps reach the server in the order in which they were made.
+    scope: { id: "favourites" },
+    mutationFn: writeFavourite,
+    async onMutate({ listingId, isFavourite }) {
+      await queryClient.cancelQueries({ queryKey: FAVOURITES_KEY });
+      const previousList = queryClient.getQueryData(LIST_KEY);
+      setCachedId(queryClient, listingId, isFavourite);
+      if (!isFavourite) {
+        updateCachedList(queryClient, (items) =>
+          items.filter(({ listing }) => listing.id !== listingId),
+        );
+      }
+      return { previousList };
+    },
+    onError(error, { listingId, isFavourite }, { previousList }) {
+      setCachedId(queryClient, listingId, !isFavourite);
+      queryClient.setQueryData(LIST_KEY, previousList);
+      showSnackbar(getErrorMessage(error));
+    },
+    onSettled() {
+      // A refetch before the last queued mutation would briefly revert its optimistic result.
+      if (queryClient.isMutating({ mutationKey: FAVOURITES_KEY }) === 1) {
+        queryClient.invalidateQueries({ queryKey: FAVOURITES_KEY });
+      }
+    },
+  });
+  return mutate;
+}
+
+export function useUpdateFavouriteNote() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: updateFavouriteNote,
+    onSuccess(favourite, { listingId }) {
+      updateCachedList(queryClient, (items) =>
+        items.map((item) => (item.listing.id === listingId ? favourite : item)),
+      );
+    },
+  });
+}
+
+async function writeFavourite({ listingId, isFavourite, note }) {
+  await (isFavourite ? addFavourite(listingId) : removeFavourite(listingId));
+  if (note) {
+    await updateFavouriteNote({ listingId, note });
+  }
+}
+
+function setCachedId(queryClient, listingId, isFavourite) {
+  queryClient.setQueryData(IDS_KEY, (listingIds = []) => {
+    const otherIds = listingIds.filter((id) => id !== listingId);
+    return isFavourite ? [listingId, ...otherIds] : otherIds;
+  });
+}
+
+function updateCachedList(queryClient, updateItems) {
+  const updatePage = (page) => ({ ...page, items: updateItems(page.items) });
+  queryClient.setQueryData(
+    LIST_KEY,
+    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+}
