@@ -19,6 +19,7 @@ function publishViewingUpdate(context, { id, status, seekerId, providerId }, tra
   );
 }
 
+// An unconfirmed address receives no mail, and may be one that the ics library rejects.
 function needsInvitation({ viewing, eventName, role }) {
   const changesCalendar = ["accepted", "cancelled"].includes(eventName) && viewing.chosenSlot;
   return Boolean(changesCalendar && viewing[role].emailConfirmedAt);

@@ -72,21 +72,4 @@ async function getViewingSummary(context, viewer) {
   return summary;
 }
 
-/**
- * @param {import("../../context").Context} context
- * @param {import("../../context").Viewer} viewer The seeker, or the listing's provider.
- * @param {{listingId: string, seekerId: string}} pair
- * @returns {Promise<import("./viewingDetails").ViewingDetails | null>}
- */
-async function findLatestViewing(context, viewer, { listingId, seekerId }) {
-  const viewings = await context.models.ViewingRequest.findAll({
-    where: { listingId, seekerId },
-    include: buildViewingIncludes(),
-    order: [["createdAt", "DESC"]],
-    limit: 1,
-  });
-  const [details = null] = await loadViewingDetails(context, viewer, viewings, context.clock.now());
-  return details;
-}
-
-module.exports = { findLatestViewing, getViewingSummary, listViewings };
+module.exports = { getViewingSummary, listViewings };
