@@ -1,2 +1,7 @@
+import { BrowseScreen } from "../../components/browse/BrowseScreen";
+
 /** @type {import("../routes").Feature} */
-export const browseFeature = { screens: [] };
+export const browseFeature = {
+  tab: { name: "Browse", component: BrowseScreen, icon: "search", path: "browse" },
+  screens: [],
+};
