@@ -1,2 +1,10 @@
+import { BlockedPeopleScreen } from "../../components/safety/BlockedPeopleScreen";
+import { ReportScreen } from "../../components/safety/ReportScreen";
+
 /** @type {import("../routes").Feature} */
-export const safetyFeature = { screens: [] };
+export const safetyFeature = {
+  screens: [
+    { name: "Report", component: ReportScreen, isModal: true },
+    { name: "BlockedPeople", component: BlockedPeopleScreen, path: "blocked-people" },
+  ],
+};
