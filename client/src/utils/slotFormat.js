@@ -1,0 +1,68 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./dates";
+
+const FORMAT_OPTIONS = {
+  date: { weekday: "short", month: "short", day: "numeric" },
+  monthDay: { month: "short", day: "numeric" },
+  time: { hour: "numeric", minute: "2-digit" },
+  zone: { hour: "numeric", timeZoneName: "short" },
+};
+
+// Creating a formatter is slow on Hermes, and a list formats many slots.
+const formatterCache = new Map();
+
+function formatInZone(instant, timeZone, formatName) {
+  const cacheKey = `${timeZone} ${formatName}`;
+  if (!formatterCache.has(cacheKey)) {
+    const options = { ...FORMAT_OPTIONS[formatName], timeZone };
+    formatterCache.set(cacheKey, new Intl.DateTimeFormat("en-US", options));
+  }
+  return formatterCache.get(cacheKey).format(new Date(instant));
+}
+
+function getZoneAbbreviation(instant, timeZone) {
+  return formatInZone(instant, timeZone, "zone").split(/\s/).pop();
+}
+
+/**
+ * "ET" for a zone with daylight saving time, and "MST" for one without, such as Phoenix. It is
+ * derived from the "short" zone name because Hermes lacks "shortGeneric" on some platforms.
+ */
+export function formatZone(instant, timeZone) {
+  const abbreviation = getZoneAbbreviation(instant, timeZone);
+  const midsummer = Date.UTC(new Date(instant).getUTCFullYear(), 6, 1);
+  const hasDaylightTime = getZoneAbbreviation(midsummer, timeZone).endsWith("DT");
+  return hasDaylightTime ? abbreviation.replace(/[SD]T$/, "T") : abbreviation;
+}
+
+/** "Tue, Jan 12 · 10:00 AM ET", whatever the device's time zone. */
+export function formatSlot(instant, timeZone) {
+  const date = formatInZone(instant, timeZone, "date");
+  return `${date} · ${formatInZone(instant, timeZone, "time")} ${formatZone(instant, timeZone)}`;
+}
+
+/** "Jan 12, 10:00 AM", for use where the zone is labelled nearby. */
+export function formatShortSlot(instant, timeZone) {
+  const monthDay = formatInZone(instant, timeZone, "monthDay");
+  return `${monthDay}, ${formatInZone(instant, timeZone, "time")}`;
+}
+
+/** "Jan 14, 9:30 AM or Jan 15, 4:00 PM ET" */
+export function formatSlotList(slots, timeZone) {
+  if (slots.length === 1) return formatSlot(slots[0], timeZone);
+  const shortSlots = slots.map((slot) => formatShortSlot(slot, timeZone));
+  return `${shortSlots.join(" or ")} ${formatZone(slots[0], timeZone)}`;
+}
+
+const COUNTDOWN_UNITS = [
+  { name: "day", durationMs: DAY_MS },
+  { name: "hour", durationMs: HOUR_MS },
+  { name: "minute", durationMs: MINUTE_MS },
+];
+
+/** "6 days", "3 hours" or "1 minute", rounded down so that it never overstates the time left. */
+export function formatCountdown(instant, now) {
+  const remainingMs = Math.max(new Date(instant) - now, MINUTE_MS);
+  const unit = COUNTDOWN_UNITS.find(({ durationMs }) => remainingMs >= durationMs);
+  const count = Math.floor(remainingMs / unit.durationMs);
+  return `${count} ${unit.name}${count === 1 ? "" : "s"}`;
+}
