@@ -10,10 +10,12 @@ module.exports = (sequelize, DataTypes) => {
     lastMessageAt: DataTypes.DATE,
   });
 
-  Conversation.associate = ({ Listing, Profile }) => {
+  Conversation.associate = ({ Listing, Message, Profile }) => {
     Conversation.belongsTo(Listing, { as: "listing", foreignKey: "listingId" });
     Conversation.belongsTo(Profile, { as: "seeker", foreignKey: "seekerId" });
     Conversation.belongsTo(Profile, { as: "provider", foreignKey: "providerId" });
+    // An include of this selects the message whose sequence equals lastSequence.
+    Conversation.hasOne(Message, { as: "lastMessage", foreignKey: "conversationId" });
   };
 
   return Conversation;

@@ -196,7 +196,6 @@ components:
       additionalProperties: false
       required:
         - conversationId
-        - seekerId
         - listing
         - otherParty
         - phone
@@ -207,7 +206,6 @@ components:
         conversationId:
           description: Null until the first message creates the conversation.
           anyOf: [{ $ref: "#/components/schemas/Id" }, { type: "null" }]
-        seekerId: { $ref: "#/components/schemas/Id" }
         listing: { $ref: "#/components/schemas/ListingReference" }
         otherParty: { $ref: "#/components/schemas/ChatParty" }
         phone:

@@ -2,6 +2,7 @@ const { findChatRestriction, UNREAD_REMINDER_DELAY_MS } = require("../../domain/
 const { AuthenticationError, ForbiddenError } = require("../../domain/errors");
 const { addMilliseconds, HOUR_MS, MINUTE_MS } = require("../../domain/time");
 const { publishEvent } = require("../events");
+const { lockProfilesShared } = require("../profileLocks");
 const { consumeRateLimit } = require("../rateLimits");
 const { resolveThread } = require("./threadResolution");
 
@@ -45,16 +46,10 @@ async function appendMessage(context, { conversationId, senderId, clientId, body
 
 /** The unique constraint makes a simultaneous first message wait, and then find this row. */
 async function findOrCreateConversation(context, { listingId, seekerId, providerId }, transaction) {
-  const { Conversation, InboxEntry, Profile } = context.models;
+  const { Conversation, InboxEntry } = context.models;
   const userIds = [seekerId, providerId];
   // The insert's foreign keys would otherwise lock the listing before the profiles.
-  await Profile.findAll({
-    attributes: ["id"],
-    where: { id: userIds },
-    order: ["id"],
-    lock: transaction.LOCK.KEY_SHARE,
-    transaction,
-  });
+  await lockProfilesShared(context, userIds, transaction);
 
   const lastMessageAt = context.clock.now();
   const [conversation, isCreated] = await Conversation.findCreateFind({

@@ -1,0 +1,3 @@
+const { sendUnreadReminders } = require("../chat/unreadReminders");
+
+module.exports = { name: "unreadReminder", schedule: "* * * * *", run: sendUnreadReminders };
