@@ -3,8 +3,9 @@ const pg = require("pg");
 
 /** Returns DATABASE_URL, or the default development database on localhost. */
 function getDevDatabaseUrl() {
-  const userName = encodeURIComponent(process.env.PGUSER ?? os.userInfo().username);
-  return process.env.DATABASE_URL ?? `postgres://${userName}@localhost/floorlark_dev`;
+  const url = new URL(process.env.DATABASE_URL ?? "postgres://localhost/floorlark_dev");
+  url.username ||= process.env.PGUSER ?? os.userInfo().username;
+  return url.href;
 }
 
 /** Returns the address of another database on the development PostgreSQL server. */

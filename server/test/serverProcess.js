@@ -8,6 +8,7 @@ const { loadConfig } = require("../config/environment");
 const { createLogger } = require("../config/logger");
 const { createContext } = require("../context");
 const { createPreviewApp } = require("../dev/previewApp");
+const { seedDatabase } = require("../dev/seed/seedDatabase");
 const { runCommand } = require("../scripts/command");
 const { migrateDatabase } = require("../scripts/databaseMigration");
 const { startServer } = require("../server");
@@ -27,6 +28,9 @@ async function serveUntil(termination, variables) {
   await migrateDatabase(variables.DATABASE_URL);
   const config = { ...loadConfig(variables), port: 0 };
   const context = createContext({ config, logger: createLogger("error"), mailer: ipcMailer });
+  if (process.argv.includes("--seed")) {
+    await seedDatabase(context, { photoDirectory: process.env.SEED_PHOTO_DIRECTORY });
+  }
 
   const server = await startServer(context, createPreviewApp(context));
   config.publicUrl = `http://127.0.0.1:${server.port}`;

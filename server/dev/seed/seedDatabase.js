@@ -1,0 +1,36 @@
+const { updateListing } = require("../../services/listings/listingEditing");
+const { archiveListing } = require("../../services/listings/listingLifecycle");
+const { seedAccounts } = require("./accounts");
+const { backdateContext } = require("./backdating");
+const { seedConversations } = require("./conversations");
+const { seedListings } = require("./listings");
+const { seedScreening } = require("./screening");
+const { seedViewings } = require("./viewings");
+
+const ACCOUNT_AGE_HOURS = 24 * 120;
+
+// These come last, so that Saved and Viewings show "Being updated" and "No longer available".
+async function withdrawSavedListings(context, { daniel }, { featured }) {
+  await archiveListing(backdateContext(context, 48), daniel, { listingId: featured.quietRoom });
+  await updateListing(backdateContext(context, 3), daniel, {
+    listingId: featured.unionSquareSuite,
+    input: { price: 1400 },
+  });
+}
+
+/**
+ * Fills an empty database with accounts, listings, viewings and chats.
+ * @param {import("../../context").Context} context
+ * @param {{photoDirectory?: string}} [options] Photos to use instead of the illustrations.
+ */
+async function seedDatabase(context, { photoDirectory } = {}) {
+  const accounts = await seedAccounts(backdateContext(context, ACCOUNT_AGE_HOURS));
+  const listingIds = await seedListings(context, accounts, photoDirectory);
+  await seedScreening(context, accounts);
+  await seedViewings(context, accounts, listingIds);
+  await seedConversations(context, accounts, listingIds);
+  await withdrawSavedListings(context, accounts, listingIds);
+  await context.models.QueuedMail.truncate();
+}
+
+module.exports = { seedDatabase };
