@@ -13,7 +13,7 @@ const { runCommand } = require("../scripts/command");
 const { migrateDatabase } = require("../scripts/databaseMigration");
 const { startServer } = require("../server");
 const { startJobs } = require("../services/cron/scheduler");
-const { createTemporaryEnvironment } = require("./temporaryEnvironment");
+const { createCachedEnvironment } = require("./templateCache");
 
 function sendToParent(message) {
   if (process.connected) process.send(message);
@@ -24,13 +24,18 @@ const ipcMailer = {
     sendToParent({ type: "mail", mail: { to, subject, text } }),
 };
 
-async function serveUntil(termination, variables) {
+async function prepareDatabase(variables) {
   await migrateDatabase(variables.DATABASE_URL);
+  if (!process.argv.includes("--seed")) return;
+  const config = loadConfig(variables);
+  const context = createContext({ config, logger: createLogger("error"), mailer: ipcMailer });
+  await seedDatabase(context, { photoDirectory: process.env.SEED_PHOTO_DIRECTORY });
+  await context.closeDatabase();
+}
+
+async function serveUntil(termination, variables) {
   const config = { ...loadConfig(variables), port: 0 };
   const context = createContext({ config, logger: createLogger("error"), mailer: ipcMailer });
-  if (process.argv.includes("--seed")) {
-    await seedDatabase(context, { photoDirectory: process.env.SEED_PHOTO_DIRECTORY });
-  }
 
   const server = await startServer(context, createPreviewApp(context));
   config.publicUrl = `http://127.0.0.1:${server.port}`;
@@ -50,7 +55,10 @@ runCommand(async () => {
   const termination = Promise.race(
     ["SIGTERM", "SIGINT", "disconnect"].map((name) => once(process, name)),
   );
-  const environment = await createTemporaryEnvironment();
+  const environment = await createCachedEnvironment(
+    process.argv.includes("--seed") ? `seed:${process.env.SEED_PHOTO_DIRECTORY}` : "",
+    prepareDatabase,
+  );
   try {
     await serveUntil(termination, environment.variables);
   } finally {
