@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useBrowseSearch } from "../../hooks/useBrowseSearch";
-import { useNearMe } from "../../hooks/useNearMe";
+import { useDeviceLocation } from "../../hooks/useDeviceLocation";
+import { createCurrentLocationArea } from "../../utils/searchFilter/areas";
 import { describeArea } from "../../utils/searchFilter/describeFilter";
 import { removeCriterion, setArea } from "../../utils/searchFilter/searchState";
 import { OfflineBanner } from "../shared/OfflineBanner";
@@ -15,7 +16,9 @@ import { SearchBox } from "./SearchBox";
 
 export function BrowseScreen() {
   const [search, setSearch] = useBrowseSearch();
-  const nearMe = useNearMe((area) => setSearch(setArea(search, area)));
+  const nearMe = useDeviceLocation((point) =>
+    setSearch(setArea(search, createCurrentLocationArea(point))),
+  );
   const { sheet, openSheet, closeSheet } = useSheetState();
   if (!search) return null;
 

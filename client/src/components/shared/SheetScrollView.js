@@ -1,11 +1,11 @@
 import { createBottomSheetScrollableComponent, SCROLLABLE_TYPE } from "@gorhom/bottom-sheet";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { createAnimatedComponent } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { KEYBOARD_BOTTOM_OFFSET } from "./FormScrollView";
 
 const KeyboardAwareSheetScrollView = createBottomSheetScrollableComponent(
   SCROLLABLE_TYPE.SCROLLVIEW,
-  createAnimatedComponent(KeyboardAwareScrollView),
+  Animated.createAnimatedComponent(KeyboardAwareScrollView),
 );
 
 /** A `FullSheet`'s scroll view: it shares the drag gesture, and stays clear of the keyboard. */

@@ -2,13 +2,12 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useDevice } from "../context/DeviceContext";
 import { useSnackbar } from "../context/SnackbarContext";
 import { getErrorMessage } from "../utils/errorMessages/getErrorMessage";
-import { createCurrentLocationArea } from "../utils/searchFilter/areas";
 
 /**
- * The "Near me" action, which passes the area around the device to `onArea`. It is unavailable
- * while location permission is denied.
+ * `locateDevice` passes the device's position to `onPoint`, or shows why it could not.
+ * `isAvailable` is false while location permission is denied.
  */
-export function useNearMe(onArea) {
+export function useDeviceLocation(onPoint) {
   const device = useDevice();
   const showSnackbar = useSnackbar();
 
@@ -22,7 +21,7 @@ export function useNearMe(onArea) {
 
   const locationMutation = useMutation({
     mutationFn: () => device.getCurrentLocation(),
-    onSuccess: (point) => onArea(createCurrentLocationArea(point)),
+    onSuccess: (point) => onPoint(point),
     async onError(error) {
       const { data: permission } = await permissionQuery.refetch();
       const settingsAction = { actionLabel: "Settings", onAction: device.openSettings };
