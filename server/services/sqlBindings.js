@@ -1,11 +1,31 @@
+const { QueryTypes } = require("sequelize");
+
 /**
- * Collects the bind values of an SQL statement that is assembled from fragments.
- * @returns {{values: unknown[], bind: (value: unknown) => string}} bind stores a value and returns
- *   its placeholder: $1, then $2, and so on.
+ * @typedef {(value: unknown) => string} Bind Stores a value and returns its placeholder: $1, then
+ *   $2, and so on.
  */
-function createBindings() {
+
+/**
+ * Builds an SQL statement from fragments that each bind their own values.
+ * @param {(bind: Bind) => string} buildSql
+ * @returns {{text: string, values: unknown[]}}
+ */
+function buildStatement(buildSql) {
   const values = [];
-  return { values, bind: (value) => `$${values.push(value)}` };
+  const text = buildSql((value) => `$${values.push(value)}`);
+  return { text, values };
 }
 
-module.exports = { createBindings };
+/**
+ * Builds and runs a statement. It is not prepared, so PostgreSQL plans it for its actual values.
+ * @param {import("../context").Context} context
+ * @param {(bind: Bind) => string} buildSql
+ * @param {import("../context").Transaction} [transaction]
+ * @returns {Promise<object[]>}
+ */
+function queryRows(context, buildSql, transaction) {
+  const { text, values } = buildStatement(buildSql);
+  return context.sequelize.query(text, { bind: values, type: QueryTypes.SELECT, transaction });
+}
+
+module.exports = { buildStatement, queryRows };

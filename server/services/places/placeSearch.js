@@ -1,6 +1,5 @@
-const { QueryTypes } = require("sequelize");
 const { findPostalKey, listNameReadings } = require("../../domain/places/searchKeys");
-const { createBindings } = require("../sqlBindings");
+const { queryRows } = require("../sqlBindings");
 
 const SUGGESTION_COUNT = 10;
 
@@ -10,17 +9,28 @@ const EXACT_MATCH_WEIGHT = 20;
 
 const PLACE_COLUMNS = `label, city, place_name AS "placeName", postal_code AS "postalCode", lat, lng`;
 
-/** A partial code matches only as the whole text: "loft for 8" is not a search for ZIP codes. */
-async function findPostalCodes({ sequelize }, text) {
+// A partial code matches only as the whole text: "loft for 8" is not a search for ZIP codes.
+async function findPostalCodes(context, text) {
   const { postalKey, hasOtherWords } = findPostalKey(text);
   if (!postalKey) return [];
-  return sequelize.query(
-    `SELECT 'postal_code' AS kind, ${PLACE_COLUMNS} FROM postal_codes
-     WHERE search_key LIKE $1
-     ORDER BY population DESC, search_key
-     LIMIT ${SUGGESTION_COUNT}`,
-    { bind: [hasOtherWords ? postalKey : `${postalKey}%`], type: QueryTypes.SELECT },
+  return queryRows(
+    context,
+    (bind) => `
+      SELECT 'postal_code' AS kind, ${PLACE_COLUMNS} FROM postal_codes
+      WHERE search_key LIKE ${bind(hasOtherWords ? postalKey : `${postalKey}%`)}
+      ORDER BY population DESC, search_key
+      LIMIT ${SUGGESTION_COUNT}`,
   );
+}
+
+// Only the end of the text is a prefix. Otherwise "St. Louis" would match Saint Rose, Louisiana.
+function buildReadingSql({ nameKey, stateKey }, bind) {
+  return `
+    SELECT places.*, search_key = ${bind(nameKey)} AND NOT is_alias AS is_exact
+    FROM place_names JOIN places USING (label)
+    WHERE search_key LIKE ${bind(stateKey ? nameKey : `${nameKey}%`)}
+      AND (search_key = ${bind(nameKey)} OR NOT is_alias)
+      AND (state_key ^@ ${bind(stateKey)} OR state_name_key ^@ ${bind(stateKey)})`;
 }
 
 /**
@@ -30,29 +40,17 @@ async function findPostalCodes({ sequelize }, text) {
  * @param {number} limit
  * @returns {Promise<object[]>} Best match first.
  */
-async function findPlacesByName({ sequelize }, text, limit) {
+async function findPlacesByName(context, text, limit) {
   const readings = listNameReadings(text);
   if (readings.length === 0) return [];
-
-  const { bind, values } = createBindings();
-  // Only the end of the text is a prefix. Otherwise "St. Louis" would match Saint Rose, Louisiana.
-  const matchQueries = readings.map(
-    ({ nameKey, stateKey }) =>
-      `SELECT places.*, search_key = ${bind(nameKey)} AND NOT is_alias AS is_exact
-       FROM place_names JOIN places USING (label)
-       WHERE search_key LIKE ${bind(stateKey ? nameKey : `${nameKey}%`)}
-         AND (search_key = ${bind(nameKey)} OR NOT is_alias)
-         AND (state_key ^@ ${bind(stateKey)} OR state_name_key ^@ ${bind(stateKey)})`,
-  );
-  return sequelize.query(
-    `SELECT kind, ${PLACE_COLUMNS}
-     FROM (
-       SELECT DISTINCT ON (label) * FROM (${matchQueries.join(" UNION ALL ")}) AS matches
-       ORDER BY label, is_exact DESC
-     ) AS distinct_matches
-     ORDER BY (population + 1) * CASE WHEN is_exact THEN ${EXACT_MATCH_WEIGHT} ELSE 1 END DESC, label
-     LIMIT ${bind(limit)}`,
-    { bind: values, type: QueryTypes.SELECT },
+  return queryRows(
+    context,
+    (bind) => `
+      WITH matches AS (${readings.map((reading) => buildReadingSql(reading, bind)).join(" UNION ALL ")})
+      SELECT kind, ${PLACE_COLUMNS}
+      FROM (SELECT DISTINCT ON (label) * FROM matches ORDER BY label, is_exact DESC) AS place
+      ORDER BY (population + 1) * CASE WHEN is_exact THEN ${EXACT_MATCH_WEIGHT} ELSE 1 END DESC, label
+      LIMIT ${bind(limit)}`,
   );
 }
 
