@@ -21,7 +21,7 @@ function calculateDistanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-const wrapLongitude = (lng) => ((lng + 540) % 360) - 180;
+const wrapLongitude = (lng) => lng - 360 * Math.round(lng / 360);
 
 /**
  * The smallest bounds that contain a circle. West exceeds east if they cross the antimeridian.
@@ -62,4 +62,6 @@ module.exports = {
   calculateCircleBounds,
   calculateDistanceKm,
   splitAtAntimeridian,
+  toRadians,
+  wrapLongitude,
 };

@@ -7,81 +7,22 @@ paths:
       description: A listing must match every filter that is sent.
       security: [{}, { memberToken: [] }]
       parameters:
-        - &cityFilter
-          name: city
-          in: query
-          allowReserved: true
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/city" }
-        - &qFilter
-          name: q
-          in: query
-          allowReserved: true
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/q" }
-        - &typesFilter
-          name: types
-          in: query
-          style: form
-          explode: false
-          allowReserved: true
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/types" }
-        - &amenitiesFilter
-          name: amenities
-          in: query
-          style: form
-          explode: false
-          allowReserved: true
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/amenities" }
-        - &priceMinFilter
-          name: priceMin
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/priceMin" }
-        - &priceMaxFilter
-          name: priceMax
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/priceMax" }
-        - &pricePeriodFilter
-          name: pricePeriod
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/pricePeriod" }
-        - &sizeMinFilter
-          name: sizeMin
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/sizeMin" }
-        - &sizeMaxFilter
-          name: sizeMax
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/sizeMax" }
-        - &capacityMinFilter
-          name: capacityMin
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/capacityMin" }
-        - &furnishedFilter
-          name: furnished
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/furnished" }
-        - &availableByFilter
-          name: availableBy
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/availableBy" }
-        - &centerLatFilter
-          name: centerLat
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/centerLat" }
-        - &centerLngFilter
-          name: centerLng
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/centerLng" }
-        - &radiusKmFilter
-          name: radiusKm
-          in: query
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/radiusKm" }
-        - &boundsFilter
-          name: bounds
-          in: query
-          style: form
-          explode: false
-          allowReserved: true
-          schema: { $ref: "#/components/schemas/SearchFilter/properties/bounds" }
+        - $ref: "#/components/parameters/CityFilter"
+        - $ref: "#/components/parameters/KeywordsFilter"
+        - $ref: "#/components/parameters/TypesFilter"
+        - $ref: "#/components/parameters/AmenitiesFilter"
+        - $ref: "#/components/parameters/PriceMinFilter"
+        - $ref: "#/components/parameters/PriceMaxFilter"
+        - $ref: "#/components/parameters/PricePeriodFilter"
+        - $ref: "#/components/parameters/SizeMinFilter"
+        - $ref: "#/components/parameters/SizeMaxFilter"
+        - $ref: "#/components/parameters/CapacityMinFilter"
+        - $ref: "#/components/parameters/FurnishedFilter"
+        - $ref: "#/components/parameters/AvailableByFilter"
+        - $ref: "#/components/parameters/CenterLatFilter"
+        - $ref: "#/components/parameters/CenterLngFilter"
+        - $ref: "#/components/parameters/RadiusKmFilter"
+        - $ref: "#/components/parameters/BoundsFilter"
         - name: sort
           in: query
           description: Defaults to distance when a center is set, and otherwise to newest.
@@ -127,21 +68,21 @@ paths:
       summary: Get the matches inside the map bounds as pins and clusters
       security: [{}, { memberToken: [] }]
       parameters:
-        - *cityFilter
-        - *qFilter
-        - *typesFilter
-        - *amenitiesFilter
-        - *priceMinFilter
-        - *priceMaxFilter
-        - *pricePeriodFilter
-        - *sizeMinFilter
-        - *sizeMaxFilter
-        - *capacityMinFilter
-        - *furnishedFilter
-        - *availableByFilter
-        - *centerLatFilter
-        - *centerLngFilter
-        - *radiusKmFilter
+        - $ref: "#/components/parameters/CityFilter"
+        - $ref: "#/components/parameters/KeywordsFilter"
+        - $ref: "#/components/parameters/TypesFilter"
+        - $ref: "#/components/parameters/AmenitiesFilter"
+        - $ref: "#/components/parameters/PriceMinFilter"
+        - $ref: "#/components/parameters/PriceMaxFilter"
+        - $ref: "#/components/parameters/PricePeriodFilter"
+        - $ref: "#/components/parameters/SizeMinFilter"
+        - $ref: "#/components/parameters/SizeMaxFilter"
+        - $ref: "#/components/parameters/CapacityMinFilter"
+        - $ref: "#/components/parameters/FurnishedFilter"
+        - $ref: "#/components/parameters/AvailableByFilter"
+        - $ref: "#/components/parameters/CenterLatFilter"
+        - $ref: "#/components/parameters/CenterLngFilter"
+        - $ref: "#/components/parameters/RadiusKmFilter"
         - name: bounds
           in: query
           required: true
@@ -164,22 +105,22 @@ paths:
       summary: Count the matches of a search
       security: [{}, { memberToken: [] }]
       parameters:
-        - *cityFilter
-        - *qFilter
-        - *typesFilter
-        - *amenitiesFilter
-        - *priceMinFilter
-        - *priceMaxFilter
-        - *pricePeriodFilter
-        - *sizeMinFilter
-        - *sizeMaxFilter
-        - *capacityMinFilter
-        - *furnishedFilter
-        - *availableByFilter
-        - *centerLatFilter
-        - *centerLngFilter
-        - *radiusKmFilter
-        - *boundsFilter
+        - $ref: "#/components/parameters/CityFilter"
+        - $ref: "#/components/parameters/KeywordsFilter"
+        - $ref: "#/components/parameters/TypesFilter"
+        - $ref: "#/components/parameters/AmenitiesFilter"
+        - $ref: "#/components/parameters/PriceMinFilter"
+        - $ref: "#/components/parameters/PriceMaxFilter"
+        - $ref: "#/components/parameters/PricePeriodFilter"
+        - $ref: "#/components/parameters/SizeMinFilter"
+        - $ref: "#/components/parameters/SizeMaxFilter"
+        - $ref: "#/components/parameters/CapacityMinFilter"
+        - $ref: "#/components/parameters/FurnishedFilter"
+        - $ref: "#/components/parameters/AvailableByFilter"
+        - $ref: "#/components/parameters/CenterLatFilter"
+        - $ref: "#/components/parameters/CenterLngFilter"
+        - $ref: "#/components/parameters/RadiusKmFilter"
+        - $ref: "#/components/parameters/BoundsFilter"
         - name: includeHistogram
           in: query
           schema: { type: boolean, default: false }
@@ -213,6 +154,84 @@ paths:
         default: { $ref: "#/components/responses/Error" }
 
 components:
+  parameters:
+    CityFilter:
+      name: city
+      in: query
+      allowReserved: true
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/city" }
+    KeywordsFilter:
+      name: q
+      in: query
+      allowEmptyValue: true
+      allowReserved: true
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/q" }
+    TypesFilter:
+      name: types
+      in: query
+      style: form
+      explode: false
+      allowReserved: true
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/types" }
+    AmenitiesFilter:
+      name: amenities
+      in: query
+      style: form
+      explode: false
+      allowReserved: true
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/amenities" }
+    PriceMinFilter:
+      name: priceMin
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/priceMin" }
+    PriceMaxFilter:
+      name: priceMax
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/priceMax" }
+    PricePeriodFilter:
+      name: pricePeriod
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/pricePeriod" }
+    SizeMinFilter:
+      name: sizeMin
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/sizeMin" }
+    SizeMaxFilter:
+      name: sizeMax
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/sizeMax" }
+    CapacityMinFilter:
+      name: capacityMin
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/capacityMin" }
+    FurnishedFilter:
+      name: furnished
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/furnished" }
+    AvailableByFilter:
+      name: availableBy
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/availableBy" }
+    CenterLatFilter:
+      name: centerLat
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/centerLat" }
+    CenterLngFilter:
+      name: centerLng
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/centerLng" }
+    RadiusKmFilter:
+      name: radiusKm
+      in: query
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/radiusKm" }
+    BoundsFilter:
+      name: bounds
+      in: query
+      style: form
+      explode: false
+      allowReserved: true
+      schema: { $ref: "#/components/schemas/SearchFilter/properties/bounds" }
+
   schemas:
     ListingSort:
       type: string

@@ -1,0 +1,67 @@
+const { schemas } = require("../../config/contract");
+const { createListing } = require("../../test/factories/listings");
+const { createListings } = require("../../test/factories/search");
+const { findAllCards, getMap, requestSearch } = require("../../test/searchRequests");
+const { useTestServer } = require("../../test/testServer");
+
+const server = useTestServer();
+
+const MAX_PIN_COUNT = schemas.ListingMap.properties.pins.maxItems;
+const COUNTRY_BOUNDS = [-125, 24, -66, 50];
+const FLATIRON = { lat: 40.740512345678906, lng: -73.99251234567891 };
+
+const createAtFlatiron = (count) => createListings(server.context, Array(count).fill(FLATIRON));
+
+test("returns a pin for a listing inside the bounds only", async () => {
+  const [{ id }] = await createListings(server.context, [FLATIRON, { lat: 21.3, lng: -157.9 }]);
+
+  expect(await getMap(server, { bounds: COUNTRY_BOUNDS })).toEqual({
+    pins: [{ id, ...FLATIRON, price: 5200, pricePeriod: "month" }],
+    clusters: [],
+  });
+});
+
+test("requires bounds", async () => {
+  const response = await requestSearch(server, {}, "/listings/map").expect(400);
+
+  expect(response.body.fields).toEqual({ bounds: "required" });
+});
+
+test("covers both sides of the antimeridian", async () => {
+  await createListings(
+    server.context,
+    [173, -176, 0].map((lng) => ({ lat: 52, lng })),
+  );
+
+  const { pins } = await getMap(server, { bounds: [170, 50, -170, 55] });
+
+  expect(new Set(pins.map((pin) => pin.lng))).toEqual(new Set([173, -176]));
+});
+
+test("stays under 50 KB with the most pins", async () => {
+  await createAtFlatiron(MAX_PIN_COUNT);
+
+  const map = await getMap(server, { bounds: COUNTRY_BOUNDS });
+
+  expect(map.pins).toHaveLength(MAX_PIN_COUNT);
+  expect(JSON.stringify(map).length).toBeLessThan(50_000);
+});
+
+test("clusters more matches than that, and keeps an isolated listing as a pin", async () => {
+  await createAtFlatiron(MAX_PIN_COUNT);
+  const { id } = await createListing(server.context, { lat: 30.27, lng: -97.74 });
+
+  expect(await getMap(server, { bounds: COUNTRY_BOUNDS })).toMatchObject({
+    pins: [{ id }],
+    clusters: [{ listingCount: MAX_PIN_COUNT }],
+  });
+});
+
+test("gives a cluster at one coordinate the bounds that list all of its listings", async () => {
+  await createAtFlatiron(MAX_PIN_COUNT + 1);
+  const { clusters } = await getMap(server, { bounds: COUNTRY_BOUNDS });
+
+  const cards = await findAllCards(server, { bounds: clusters[0].bounds, limit: 100 });
+
+  expect(cards).toHaveLength(MAX_PIN_COUNT + 1);
+});
