@@ -1,2 +1,8 @@
+import { NotificationOverlay } from "../../components/notifications/NotificationOverlay";
+import { NotificationsScreen } from "../../components/notifications/NotificationsScreen";
+
 /** @type {import("../routes").Feature} */
-export const notificationsFeature = { screens: [] };
+export const notificationsFeature = {
+  screens: [{ name: "Notifications", component: NotificationsScreen }],
+  Overlay: NotificationOverlay,
+};

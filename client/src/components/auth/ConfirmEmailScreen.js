@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { useAuth } from "../../context/AuthContext";
+import { useDevice } from "../../context/DeviceContext";
+import { useSnackbar } from "../../context/SnackbarContext";
+import { useConfirmEmail } from "../../hooks/useAccount";
+import { useMutationForm } from "../../hooks/useMutationForm";
+import { MutationFormScreen } from "../shared/MutationFormScreen";
+import { TextButton } from "../shared/TextButton";
+import { CodeField } from "./CodeField";
+import { CodeIntro } from "./CodeIntro";
+import { ResendCodeButton } from "./ResendCodeButton";
+
+export function ConfirmEmailScreen({ navigation }) {
+  const { email } = useAuth().profile;
+  const { playHaptic } = useDevice();
+  const showSnackbar = useSnackbar();
+  const form = useMutationForm(useConfirmEmail(), {
+    defaultValues: { code: "" },
+    onSuccess() {
+      playHaptic("success");
+      showSnackbar("Email confirmed.");
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <MutationFormScreen title="Confirm your email" form={form} submitLabel="Confirm email">
+      <CodeIntro email={email} />
+      <CodeField control={form.control} onComplete={form.submitForm} />
+      <View>
+        <ResendCodeButton email={email} form={form} />
+        <TextButton
+          icon="edit-2"
+          label="Fix a mistyped email"
+          onPress={() => navigation.navigate("CorrectEmail")}
+          style={styles.correctionButton}
+        />
+      </View>
+    </MutationFormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  correctionButton: { alignSelf: "flex-start" },
+});
