@@ -1,0 +1,113 @@
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { buildListingCard } from "../../../test/factories/listings";
+import { buildMapPin, buildSearchSummary } from "../../../test/factories/search";
+import { getLastQuery, pressControl, renderBrowse } from "../../../test/renderBrowse";
+
+const FILTER = { city: "New York, NY", capacityMin: 8 };
+const VIEWPORT = [-74, 40.72, -73.97, 40.75];
+
+async function openMap(api) {
+  const result = await renderBrowse({ filter: FILTER, api });
+  await pressControl("Map");
+  await screen.findByTestId("listings-map");
+  return result.api;
+}
+
+function fireMapEvent(eventName, payload) {
+  return fireEventAsync(screen.getByTestId("listings-map"), eventName, payload);
+}
+
+test("requests the pins with the list's filter", async () => {
+  const api = await openMap();
+
+  await screen.findByTestId("map-pin");
+
+  expect(getLastQuery(api["GET /listings/map"])).toMatchObject(FILTER);
+});
+
+test("a pin names any period other than a month", async () => {
+  const pins = [buildMapPin({ price: 45, pricePeriod: "day" })];
+
+  await openMap({ "GET /listings/map": { pins, clusters: [] } });
+
+  expect(await screen.findByRole("button", { name: "$45/day" })).toBeOnTheScreen();
+});
+
+test("pressing a pin shows its card", async () => {
+  await openMap();
+
+  await pressControl("$5,200");
+
+  expect(await screen.findByRole("button", { name: /^Corner loft/ })).toBeOnTheScreen();
+});
+
+test("a pin remains marked as viewed after it is deselected", async () => {
+  await openMap();
+  await pressControl("$5,200");
+
+  await fireMapEvent("mapPress");
+
+  expect(screen.getByTestId("listings-map").props).toMatchObject({
+    selectedPinId: null,
+    viewedPinIds: new Set([buildMapPin().id]),
+  });
+});
+
+test("Search this area replaces the city with the visible bounds", async () => {
+  const api = await openMap();
+
+  await fireMapEvent("boundsChange", VIEWPORT);
+  await pressControl("Search this area");
+
+  await waitFor(() =>
+    expect(getLastQuery(api["GET /listings/map"])).toEqual({
+      capacityMin: 8,
+      bounds: VIEWPORT.join(","),
+    }),
+  );
+});
+
+test("zooming into a server cluster requests that viewport with the same filter", async () => {
+  const api = await openMap({
+    "GET /listings/summary": buildSearchSummary({ listingCount: 5000 }),
+  });
+
+  await fireMapEvent("clusterZoom", VIEWPORT);
+
+  await waitFor(() =>
+    expect(getLastQuery(api["GET /listings/map"])).toEqual({
+      ...FILTER,
+      bounds: VIEWPORT.join(","),
+    }),
+  );
+});
+
+test("lists all 60 listings at one coordinate", async () => {
+  const cards = Array.from({ length: 60 }, (_, index) => buildListingCard({ id: `unit-${index}` }));
+  function getPage({ query }) {
+    const endIndex = Number(query.cursor) + 20;
+    return {
+      items: cards.slice(endIndex - 20, endIndex),
+      nextCursor: endIndex < 60 ? String(endIndex) : null,
+    };
+  }
+  await openMap({ "GET /listings": getPage });
+
+  await fireMapEvent("colocatedPress", { bounds: [-74, 40, -74, 40], listingCount: 60 });
+
+  for (const expectedCount of [20, 40, 60]) {
+    await waitFor(() =>
+      expect(screen.getByTestId("marker-listings").props.data).toHaveLength(expectedCount),
+    );
+    await fireEventAsync(screen.getByTestId("marker-listings"), "endReached");
+  }
+});
+
+test("shows the list with a notice when the tiles fail", async () => {
+  await openMap();
+
+  await fireMapEvent("tileError");
+
+  expect(screen.getByText("The map couldn't load. Showing the list.")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /^Corner loft/ })).toBeOnTheScreen();
+});
