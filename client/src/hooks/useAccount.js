@@ -14,6 +14,7 @@ import { signOut, signOutOtherDevices } from "../services/api/authApi";
 import { getErrorMessage } from "../utils/errorMessages/getErrorMessage";
 
 const QUERY_KEY = ["account"];
+const OVERVIEW_RESOURCES = ["account", "myListings", "screening", "moderation", "notifications"];
 
 /** Updates the session's stored profile from the server, at launch and whenever it is stale. */
 export function useProfileRefresh() {
@@ -23,6 +24,13 @@ export function useProfileRefresh() {
   useEffect(() => {
     if (data) updateProfile(data);
   }, [data, updateProfile]);
+}
+
+/** Returns a function that refetches everything that the Account tab shows. */
+export function useRefreshAccountOverview() {
+  const queryClient = useQueryClient();
+  const predicate = ({ queryKey }) => OVERVIEW_RESOURCES.includes(queryKey[0]);
+  return () => queryClient.invalidateQueries({ predicate });
 }
 
 function useProfileMutation(mutationFn, options) {

@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { useAuth } from "../../context/AuthContext";
+import { useSnackbar } from "../../context/SnackbarContext";
+import { useChangePassword } from "../../hooks/useAccount";
+import { useMutationForm } from "../../hooks/useMutationForm";
+import { useCodeRequest } from "../../hooks/useSignIn";
+import { PasswordField } from "../auth/PasswordField";
+import { ErrorNotice } from "../shared/ErrorNotice";
+import { MutationFormScreen } from "../shared/MutationFormScreen";
+import { Notice } from "../shared/Notice";
+import { TextButton } from "../shared/TextButton";
+
+export function ChangePasswordScreen({ navigation }) {
+  const { email, hasPassword } = useAuth().profile;
+  const showSnackbar = useSnackbar();
+  const form = useMutationForm(useChangePassword(), {
+    defaultValues: hasPassword ? { currentPassword: "", newPassword: "" } : { newPassword: "" },
+    onSuccess() {
+      showSnackbar("Password saved.");
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <MutationFormScreen
+      title={hasPassword ? "Change password" : "Set a password"}
+      form={form}
+      submitLabel="Save password"
+    >
+      {hasPassword && (
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("newPassword")}
+        />
+      )}
+      <PasswordField
+        isNew
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        onSubmitEditing={form.submitForm}
+      />
+      <Notice icon="info" message="Saving a new password signs you out of your other devices." />
+      {hasPassword && <ForgotPasswordButton email={email} />}
+    </MutationFormScreen>
+  );
+}
+
+function ForgotPasswordButton({ email }) {
+  const navigation = useNavigation();
+  const codeRequest = useCodeRequest();
+
+  function sendCode() {
+    const onSuccess = () => navigation.navigate("PasswordReset", { email });
+    codeRequest.mutate({ email }, { onSuccess });
+  }
+
+  return (
+    <>
+      <TextButton
+        label="Forgot your current password?"
+        disabled={codeRequest.isPending}
+        onPress={sendCode}
+        style={styles.forgotButton}
+      />
+      <ErrorNotice error={codeRequest.error} onRetry={sendCode} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotButton: { alignSelf: "flex-start" },
+});
