@@ -40,8 +40,8 @@ function isChangedSince(sourcePath, timeMs) {
 }
 
 async function buildPreview() {
-  const exportArguments = ["expo", "export", "dev", "--platform", "web", "--no-minify"];
-  await promisify(execFile)("npx", exportArguments, { cwd: CLIENT_DIRECTORY });
+  const command = [require.resolve("expo/bin/cli"), "export", "--platform", "web", "--no-minify"];
+  await promisify(execFile)(process.execPath, command, { cwd: path.join(CLIENT_DIRECTORY, "dev") });
 }
 
 // Every path that is not a file is a route of the single-page app.
