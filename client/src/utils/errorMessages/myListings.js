@@ -1,1 +1,3 @@
-export const myListingsErrorMessages = {};
+export const myListingsErrorMessages = {
+  listing_status_conflict: "This listing's status has just changed. Check it and try again.",
+};

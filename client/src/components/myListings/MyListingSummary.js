@@ -1,0 +1,46 @@
+import { StyleSheet, View } from "react-native";
+import { useFormatters } from "../../context/FormattersContext";
+import { colors, radius, sizes, spacing } from "../../theme/theme";
+import { LISTING_STATUSES, getListingTitle } from "../../utils/ownListings";
+import { AppText } from "../shared/AppText";
+import { Badge } from "../shared/Badge";
+import { ListingPhoto } from "../shared/ListingPhoto";
+
+/** Cover, title, price, unit code and status. */
+export function MyListingSummary({ listing }) {
+  const { formatPriceWithPeriod } = useFormatters();
+  const { price, pricePeriod, externalId, photos, status } = listing;
+  const priceText = price === null ? "Price missing" : formatPriceWithPeriod(price, pricePeriod);
+
+  return (
+    <View style={styles.row}>
+      <ListingPhoto url={photos[0]?.thumbnailUrl} style={styles.thumbnail} />
+      <View style={styles.text}>
+        <AppText variant="subheading" numberOfLines={2}>
+          {getListingTitle(listing)}
+        </AppText>
+        <View style={styles.detailRow}>
+          <AppText variant="bodySmall" color={colors.textSecondary} style={styles.detail}>
+            {externalId ? `${priceText} · ${externalId}` : priceText}
+          </AppText>
+          <Badge {...LISTING_STATUSES[status]} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  thumbnail: { width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radius.control },
+  text: { flex: 1, gap: 2 },
+  detailRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  detail: { flexShrink: 1 },
+});
