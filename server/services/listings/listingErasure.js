@@ -13,13 +13,16 @@ async function eraseListings(context, providerId, transaction) {
   const listings = await lockListings(context, { providerId }, transaction);
   for (const listing of listings) {
     if (listing.status !== "archived") await withdrawListing(context, listing, transaction);
-    // A description often names its author, and no reference to an archived listing shows it.
+    // A description or a reject reason can name the provider, and no reference shows either.
     const verifiedVersion = listing.verifiedVersion && {
       ...listing.verifiedVersion,
       description: null,
       photos: [],
     };
-    await listing.update({ description: null, verifiedVersion }, { transaction });
+    await listing.update(
+      { description: null, rejectReason: null, verifiedVersion },
+      { transaction },
+    );
   }
 
   const { ListingPhoto } = context.models;

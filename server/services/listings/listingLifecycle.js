@@ -80,4 +80,10 @@ async function previewArchive({ models, clock }, viewer, listingIds) {
   };
 }
 
-module.exports = { submitListing, archiveListing, cancelWithdrawnViewings, previewArchive };
+module.exports = {
+  WITHDRAWAL_REASON,
+  submitListing,
+  archiveListing,
+  cancelWithdrawnViewings,
+  previewArchive,
+};

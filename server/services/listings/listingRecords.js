@@ -1,4 +1,5 @@
-const { AuthenticationError, ForbiddenError, NotFoundError } = require("../../domain/errors");
+const { ForbiddenError, NotFoundError } = require("../../domain/errors");
+const { assertProfileActive, lockProfilesShared } = require("../profileLocks");
 
 /**
  * @typedef {import("../../context").Context} Context
@@ -90,14 +91,9 @@ function lockListings({ models }, where, transaction) {
  * @param {Transaction} transaction
  * @returns {Promise<void>}
  */
-async function lockProvider({ models }, viewer, transaction) {
-  const provider = await models.Profile.findOne({
-    attributes: ["id"],
-    where: { id: viewer.id, suspendedAt: null, deletedAt: null },
-    lock: transaction.LOCK.KEY_SHARE,
-    transaction,
-  });
-  if (!provider) throw new AuthenticationError();
+async function lockProvider(context, viewer, transaction) {
+  const [provider] = await lockProfilesShared(context, [viewer.id], transaction);
+  assertProfileActive(provider);
 }
 
 /**
