@@ -9,7 +9,7 @@ import {
   updateFavouriteNote,
 } from "../services/api/favouritesApi";
 import { getErrorMessage } from "../utils/errorMessages/getErrorMessage";
-import { CURSOR_PAGINATION } from "../utils/pagination";
+import { CURSOR_PAGINATION, flattenPages } from "../utils/pagination";
 
 const FAVOURITES_KEY = ["favourites"];
 const IDS_KEY = [...FAVOURITES_KEY, "ids"];
@@ -37,10 +37,7 @@ export function useIsFavourite(listingId) {
   return data ?? false;
 }
 
-/**
- * Returns `setFavourite({listingId, isFavourite, note?})`, which shows its result at once and
- * rolls back on failure. `note` restores the note of a removed favourite.
- */
+/** Returns `setFavourite({listingId, isFavourite})`, which is optimistic and rolls back. */
 export function useSetFavourite() {
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
@@ -76,6 +73,15 @@ export function useSetFavourite() {
   return mutate;
 }
 
+/** Returns a function that reads a favourite's note from the cache, without subscribing to it. */
+export function useCachedNoteLookup() {
+  const queryClient = useQueryClient();
+  return (listingId) => {
+    const favourites = flattenPages(queryClient.getQueryData(LIST_KEY));
+    return favourites.find(({ listing }) => listing.id === listingId)?.note;
+  };
+}
+
 export function useUpdateFavouriteNote() {
   const queryClient = useQueryClient();
   return useMutation({
@@ -88,11 +94,8 @@ export function useUpdateFavouriteNote() {
   });
 }
 
-async function writeFavourite({ listingId, isFavourite, note }) {
-  await (isFavourite ? addFavourite(listingId) : removeFavourite(listingId));
-  if (note) {
-    await updateFavouriteNote({ listingId, note });
-  }
+function writeFavourite({ listingId, isFavourite }) {
+  return isFavourite ? addFavourite(listingId) : removeFavourite(listingId);
 }
 
 function setCachedId(queryClient, listingId, isFavourite) {

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useAuth } from "../context/AuthContext";
+import { useSocketEvent } from "../context/SocketContext";
 import {
   createSavedSearch,
   deleteSavedSearch,
@@ -7,6 +8,7 @@ import {
   markSavedSearchOpened,
   updateSavedSearch,
 } from "../services/api/savedSearchesApi";
+import { refreshQueries } from "../services/realtime/queryRefresh";
 
 const SAVED_SEARCHES_KEY = ["savedSearches"];
 
@@ -24,6 +26,14 @@ export function useSavedSearches() {
 export function useUpdatedSearchCount() {
   const { data: savedSearches = [] } = useSavedSearches();
   return savedSearches.filter(({ muted, newMatchCount }) => !muted && newMatchCount > 0).length;
+}
+
+/** Refreshes the counts of new matches when an alert arrives. */
+export function useSavedSearchAlerts() {
+  const queryClient = useQueryClient();
+  useSocketEvent("notification.new", ({ category }) => {
+    if (category === "savedSearches") refreshQueries(queryClient, SAVED_SEARCHES_KEY);
+  });
 }
 
 export const useCreateSavedSearch = () => useSavedSearchMutation(createSavedSearch);

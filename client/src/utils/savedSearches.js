@@ -1,4 +1,5 @@
 import { LISTING_TYPE_LABELS } from "./listingLabels";
+import { CURRENT_LOCATION_LABEL } from "./searchFilter/areas";
 
 /** Returns a string that is equal for search filters that differ only in order. */
 export function getFilterKey({ types = [], amenities = [], ...otherFields }) {
@@ -12,5 +13,6 @@ export function suggestSearchName({ types, city, bounds, centerLat }, placeLabel
   if (city) return `${subject} in ${city}`;
   if (bounds) return `${subject} in my map area`;
   if (centerLat === undefined) return `${subject} anywhere`;
-  return placeLabel ? `${subject} near ${placeLabel}` : `${subject} nearby`;
+  const isNamedPlace = placeLabel && placeLabel !== CURRENT_LOCATION_LABEL;
+  return `${subject} near ${isNamedPlace ? placeLabel : "me"}`;
 }

@@ -1,20 +1,45 @@
+import { useConfirm } from "../../context/ConfirmContext";
 import { useDevice } from "../../context/DeviceContext";
-import { useIsFavourite, useSetFavourite } from "../../hooks/useFavourites";
+import { useSnackbar } from "../../context/SnackbarContext";
+import { useCachedNoteLookup, useIsFavourite, useSetFavourite } from "../../hooks/useFavourites";
 import { useRequireOnline } from "../../hooks/useRequireOnline";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { HeartButton } from "./HeartButton";
 
-/** The heart that saves a listing. `variant` is floating (over a photo) or plain. */
-export function SaveButton({ listingId, variant = "floating", style }) {
+const NOTE_DELETION_DIALOG = {
+  title: "Remove from Saved?",
+  message: "Your note on this space will be deleted too.",
+  confirmLabel: "Remove",
+  destructive: true,
+};
+
+/**
+ * The heart that saves a listing. `variant` is floating (over a photo) or plain. `offersUndo` is
+ * for lists in which a removed listing disappears.
+ */
+export function SaveButton({ listingId, variant = "floating", offersUndo = false, style }) {
   const { playHaptic } = useDevice();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
   const requireOnline = useRequireOnline();
   const requireSignIn = useRequireSignIn();
   const isFavourite = useIsFavourite(listingId);
   const setFavourite = useSetFavourite();
+  const findCachedNote = useCachedNoteLookup();
 
-  function toggleFavourite() {
+  function saveListing() {
     playHaptic("selection");
-    setFavourite({ listingId, isFavourite: !isFavourite });
+    setFavourite({ listingId, isFavourite: true });
+  }
+
+  async function removeListing() {
+    const hasNote = Boolean(findCachedNote(listingId));
+    if (hasNote && !(await confirm(NOTE_DELETION_DIALOG))) return;
+    playHaptic("selection");
+    setFavourite({ listingId, isFavourite: false });
+    if (offersUndo && !hasNote) {
+      showSnackbar("Removed from Saved.", { actionLabel: "Undo", onAction: saveListing });
+    }
   }
 
   return (
@@ -22,7 +47,7 @@ export function SaveButton({ listingId, variant = "floating", style }) {
       isFilled={isFavourite}
       variant={variant}
       style={style}
-      onPress={() => requireOnline(() => requireSignIn(toggleFavourite))}
+      onPress={() => requireOnline(() => requireSignIn(isFavourite ? removeListing : saveListing))}
     />
   );
 }

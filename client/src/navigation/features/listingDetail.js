@@ -1,2 +1,6 @@
+import { ListingDetailScreen } from "../../components/listingDetail/ListingDetailScreen";
+
 /** @type {import("../routes").Feature} */
-export const listingDetailFeature = { screens: [] };
+export const listingDetailFeature = {
+  screens: [{ name: "ListingDetail", component: ListingDetailScreen, path: "listings/:listingId" }],
+};

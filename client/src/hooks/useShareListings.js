@@ -1,0 +1,27 @@
+import { useDevice } from "../context/DeviceContext";
+import { useFormatters } from "../context/FormattersContext";
+import { useSnackbar } from "../context/SnackbarContext";
+import { getShareUrl } from "../services/api/listingDetailApi";
+import { getErrorMessage } from "../utils/errorMessages/getErrorMessage";
+
+/** Returns a function that opens the share sheet with a link to each listing's public page. */
+export function useShareListings() {
+  const { shareText } = useDevice();
+  const { formatPriceWithPeriod } = useFormatters();
+  const showSnackbar = useSnackbar();
+
+  function describeListing({ id, title, price, pricePeriod }) {
+    return `${title}, ${formatPriceWithPeriod(price, pricePeriod)}\n${getShareUrl(id)}`;
+  }
+
+  return async function shareListings(listings) {
+    try {
+      await shareText({
+        title: listings.length === 1 ? listings[0].title : "My shortlist on Floorlark",
+        message: listings.map(describeListing).join("\n\n"),
+      });
+    } catch (error) {
+      showSnackbar(getErrorMessage(error));
+    }
+  };
+}
