@@ -1,6 +1,6 @@
 import { useUpdateFavouriteNote } from "../../hooks/useFavourites";
 import { LIMITS } from "../../services/api/constants";
-import { TextEntrySheet } from "./TextEntrySheet";
+import { TextEntrySheet } from "../shared/TextEntrySheet";
 
 export function NoteSheet({ visible, favourite, onClose }) {
   const mutation = useUpdateFavouriteNote();

@@ -1,6 +1,6 @@
 import { LIMITS } from "../../services/api/constants";
 import { createTextRules } from "../../utils/formRules";
-import { TextEntrySheet } from "./TextEntrySheet";
+import { TextEntrySheet } from "../shared/TextEntrySheet";
 
 const NAME_RULES = createTextRules({
   ...LIMITS.SavedSearchName,

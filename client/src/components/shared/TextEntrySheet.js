@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 import { useForm } from "react-hook-form";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { Button } from "../shared/Button";
-import { ErrorNotice } from "../shared/ErrorNotice";
-import { FormField } from "../shared/FormField";
-import { Notice } from "../shared/Notice";
-import { Sheet } from "../shared/Sheet";
+import { Button } from "./Button";
+import { ErrorNotice } from "./ErrorNotice";
+import { FormField } from "./FormField";
+import { Notice } from "./Notice";
+import { Sheet } from "./Sheet";
 
 /**
  * A sheet that edits one text and shows the state of the `mutation` that `onSubmit` starts. Text
@@ -19,6 +19,7 @@ export function TextEntrySheet({
   subjectKey,
   initialText,
   submitLabel,
+  submitVariant,
   onSubmit,
   mutation,
   ...fieldProps
@@ -44,6 +45,7 @@ export function TextEntrySheet({
       footer={
         <Button
           label={submitLabel}
+          variant={submitVariant}
           busy={mutation.isPending}
           disabled={!isOnline}
           onPress={submitText}
@@ -54,7 +56,7 @@ export function TextEntrySheet({
       {isOnline ? (
         <ErrorNotice error={mutation.error} onRetry={submitText} />
       ) : (
-        <Notice tone="warning" icon="wifi-off" message="You can save once you're back online." />
+        <Notice tone="warning" icon="wifi-off" message="You can do this once you're back online." />
       )}
     </Sheet>
   );
