@@ -8,7 +8,8 @@ const server = useTestServer();
 
 const MAX_PIN_COUNT = schemas.ListingMap.properties.pins.maxItems;
 const COUNTRY_BOUNDS = [-125, 24, -66, 50];
-const FLATIRON = { lat: 40.740512345678906, lng: -73.99251234567891 };
+// A dragged pin has all 17 digits of a double.
+const FLATIRON = { lat: 40.74 + 1 / 3000, lng: -73.99 - 1 / 7000 };
 
 const createAtFlatiron = (count) => createListings(server.context, Array(count).fill(FLATIRON));
 
