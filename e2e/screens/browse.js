@@ -98,7 +98,7 @@ const listScenarios = [
 const mapScenarios = [
   createTapScenario("browse-map", NEW_YORK, "Map"),
   createTapScenario("browse-map-country", {}, "Map"),
-  createTapScenario("browse-map-selected", NEW_YORK, "Map", /^\$/),
+  createTapScenario("browse-map-selected", TEAM_WITH_DOG, "Map", /^\$/),
   {
     name: "browse-map-colocated",
     user: "seeker",

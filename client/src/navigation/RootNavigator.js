@@ -23,8 +23,7 @@ const WELCOME_STATE = { routes: [{ name: "Welcome" }] };
 export function RootNavigator() {
   const { hideSplashScreen } = useDevice();
   const { isSignedIn, hasChosenGuest, endReason } = useAuth();
-  const hasWelcome = STACK_ROUTES.some((route) => route.name === "Welcome");
-  const initialRouteName = isSignedIn || hasChosenGuest || !hasWelcome ? "Tabs" : "Welcome";
+  const initialRouteName = isSignedIn || hasChosenGuest ? "Tabs" : "Welcome";
 
   return (
     <NavigationContainer

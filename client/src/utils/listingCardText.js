@@ -3,7 +3,7 @@ import { LISTING_TYPE_LABELS } from "./listingLabels";
 // Cents are noise in a derived price of this size or more.
 const ROUNDED_PRICE_THRESHOLD = 50;
 
-const joinParts = (parts, separator = " · ") => parts.filter(Boolean).join(separator);
+const joinParts = (parts) => parts.filter(Boolean).join(" · ");
 
 /** "Per person", or "Whole space · $520 per person". */
 export function describePriceBasis({ priceBasis, pricePerPerson, capacity }, { formatPrice }) {
@@ -29,18 +29,4 @@ export function describeLocation({ district, city, distanceKm }, { formatDistanc
   // The default district is the postal place name, which is often the city's own name.
   const isDistrictRedundant = city.startsWith(`${district},`);
   return joinParts([distance, !isDistrictRedundant && district, city]);
-}
-
-/** The accessible name of a card: its text, with the title first. */
-export function describeCard(listing, formatters) {
-  const parts = [
-    listing.title,
-    `${formatters.formatPrice(listing.price)} per ${listing.pricePeriod}`,
-    describePriceBasis(listing, formatters),
-    describeSpace(listing, formatters),
-    describeLocation(listing, formatters),
-    "Verified",
-    listing.isNew && "New today",
-  ];
-  return joinParts(parts, ", ");
 }

@@ -8,8 +8,8 @@ import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
 import { ListingPhoto } from "../shared/ListingPhoto";
 import { ListingBadges } from "./ListingBadges";
+import { ListingHeadline } from "./ListingHeadline";
 import { ListingLink } from "./ListingLink";
-import { ListingPrice } from "./ListingPrice";
 
 export const CARD_PHOTO_ASPECT_RATIO = 16 / 9;
 
@@ -21,12 +21,8 @@ export const ListingCard = memo(function ListingCard({ listing, onOpen, children
     <View style={styles.card}>
       <ListingLink listing={listing} onOpen={onOpen}>
         <ListingPhoto url={listing.thumbnailUrl} style={styles.photo} />
-        <ListingBadges listing={listing} style={styles.badges} />
         <View style={styles.text}>
-          <ListingPrice listing={listing} />
-          <AppText variant="subheading" numberOfLines={2}>
-            {listing.title}
-          </AppText>
+          <ListingHeadline listing={listing} titleLineCount={2} />
           <AppText variant="bodySmall" color={colors.textSecondary}>
             {describeSpace(listing, formatters)}
           </AppText>
@@ -42,6 +38,7 @@ export const ListingCard = memo(function ListingCard({ listing, onOpen, children
             </AppText>
           </View>
         </View>
+        <ListingBadges listing={listing} style={styles.badges} />
       </ListingLink>
       <View style={styles.saveButton}>
         <SaveButton listingId={listing.id} variant="floating" />

@@ -1,12 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useFormatters } from "../../context/FormattersContext";
-import { describeCard } from "../../utils/listingCardText";
 import { Touchable } from "../shared/Touchable";
 
 /** Opens the detail screen with the card's data, then calls `onOpen` with the listing's id. */
 export function ListingLink({ listing, onOpen, style, children }) {
   const navigation = useNavigation();
-  const formatters = useFormatters();
 
   function openListing() {
     navigation.navigate("ListingDetail", { listingId: listing.id, card: listing });
@@ -14,11 +11,7 @@ export function ListingLink({ listing, onOpen, style, children }) {
   }
 
   return (
-    <Touchable
-      accessibilityLabel={describeCard(listing, formatters)}
-      onPress={openListing}
-      style={style}
-    >
+    <Touchable onPress={openListing} style={style}>
       {children}
     </Touchable>
   );

@@ -17,8 +17,6 @@ export function OptionRow({
     <Touchable
       role="radio"
       aria-checked={selected}
-      accessibilityLabel={label}
-      accessibilityHint={hint}
       style={[styles.option, selected && styles.selected, style]}
       {...touchableProps}
     >

@@ -14,8 +14,6 @@ const THUMB_TRAVEL = 20;
 export function SwitchRow({ label, hint, icon, value, onChange, disabled, style }) {
   const switchProps = {
     role: "switch",
-    accessibilityLabel: label,
-    accessibilityHint: hint,
     "aria-checked": Boolean(value),
     disabled,
     onPress: () => onChange(!value),

@@ -1,1 +1,3 @@
-export const browseErrorMessages = {};
+export const browseErrorMessages = {
+  reversed_range: "The minimum can't be above the maximum.",
+};

@@ -1,9 +1,10 @@
 import { LIMITS } from "../../../services/api/constants";
+import { browseErrorMessages } from "../../../utils/errorMessages/browse";
 
 function validateRange(minimum, maximum, limit) {
   if (Number.isNaN(minimum) || Number.isNaN(maximum)) return "Enter a number.";
   if (minimum > limit || maximum > limit) return "This number is too large.";
-  if (minimum > maximum) return "The minimum can't be above the maximum.";
+  if (minimum > maximum) return browseErrorMessages.reversed_range;
   return null;
 }
 

@@ -9,8 +9,8 @@ import { ListingPhoto } from "../../shared/ListingPhoto";
 import { Skeleton } from "../../shared/Skeleton";
 import { SkeletonGroup } from "../../shared/SkeletonGroup";
 import { ListingBadges } from "../ListingBadges";
+import { ListingHeadline } from "../ListingHeadline";
 import { ListingLink } from "../ListingLink";
-import { ListingPrice } from "../ListingPrice";
 
 const PHOTO_SIZE = 104;
 
@@ -23,14 +23,12 @@ export const MarkerCard = memo(function MarkerCard({ listing, onOpen }) {
       <ListingLink listing={listing} onOpen={onOpen} style={styles.card}>
         <ListingPhoto url={listing.thumbnailUrl} style={styles.photo} />
         <View style={styles.text}>
-          <ListingPrice
+          <ListingHeadline
             listing={listing}
+            titleLineCount={1}
             showBasis={listing.priceBasis === "per_person"}
-            style={styles.price}
+            priceStyle={styles.price}
           />
-          <AppText variant="subheading" numberOfLines={1}>
-            {listing.title}
-          </AppText>
           <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={1}>
             {describeSpace(listing, formatters)}
           </AppText>

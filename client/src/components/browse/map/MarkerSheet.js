@@ -1,8 +1,7 @@
 import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
-import { BackHandler, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useFormatters } from "../../../context/FormattersContext";
+import { useAndroidBack } from "../../../hooks/useAndroidBack";
 import { useMarkerListings } from "../../../hooks/useListingSearch";
 import { colors, radius, shadows, spacing } from "../../../theme/theme";
 import { flattenPages } from "../../../utils/pagination";
@@ -18,7 +17,7 @@ import { MarkerCard, MarkerCardSkeleton } from "./MarkerCard";
 export function MarkerSheet({ filter, selection, onListingView, onHeightChange, onClose }) {
   const { formatCount } = useFormatters();
   const query = useMarkerListings(filter, selection.bounds);
-  useAndroidBackHandler(onClose);
+  useAndroidBack(true, onClose);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
@@ -82,18 +81,6 @@ function LoadStatus({ query }) {
     );
   }
   return null;
-}
-
-function useAndroidBackHandler(onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 }
 
 const styles = StyleSheet.create({
