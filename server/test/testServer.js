@@ -20,6 +20,22 @@ async function findEmptyTableNames({ sequelize, queryPrepared }) {
   return emptyTableNames;
 }
 
+// TRUNCATE recreates every table's files, which takes far longer than deleting a few rows. One
+// statement needs no foreign key order. Deleting fires triggers that write rows, so it repeats.
+async function emptyTables({ queryPrepared }, tableNames) {
+  const probes = tableNames.map((name) => `(SELECT '${name}' AS name FROM ${name} LIMIT 1)`);
+  const filledNames = (await queryPrepared(probes.join(" UNION ALL "))).map(({ name }) => name);
+  if (filledNames.length === 0) return;
+
+  const deletions = filledNames.map((name) => `deleted_${name} AS (DELETE FROM ${name})`);
+  // The audit log refuses DELETE.
+  const hasAuditEvents = filledNames.includes("audit_events");
+  await queryPrepared(
+    hasAuditEvents ? "TRUNCATE audit_events" : `WITH ${deletions.join(", ")} SELECT`,
+  );
+  await emptyTables({ queryPrepared }, tableNames);
+}
+
 /**
  * Registers Jest hooks that run the real server on a temporary database, with responses validated
  * against openapi.yaml. Each test starts with no rows apart from the postal data, no files, no mail
@@ -65,9 +81,9 @@ function useTestServer() {
   });
 
   afterEach(async () => {
-    const { sequelize, photoStorage, documentStorage } = server.context;
+    const { photoStorage, documentStorage } = server.context;
     const internalErrors = server.logEntries.filter((entry) => entry.code === "internal_error");
-    await sequelize.query(`TRUNCATE ${emptyTableNames.join(", ")}`);
+    await emptyTables(server.context, emptyTableNames);
     for (const { directory } of [photoStorage, documentStorage]) {
       await fs.rm(directory, { recursive: true, force: true });
     }
