@@ -34,8 +34,10 @@ async function seedListings(context, accounts, photoDirectory) {
     const { id } = await createListing(pastContext, provider, {
       input: { ...input, availableFrom },
     });
+    // The seed reuses its pictures, so fingerprints would flag every listing in the queue.
+    const overrides = { listingId: id, ...(status === "pending" && { fingerprint: null }) };
     await context.models.ListingPhoto.bulkCreate(
-      choosePhotos(input).map((photo, position) => ({ ...photo, listingId: id, position })),
+      choosePhotos(input).map((photo, position) => ({ ...photo, ...overrides, position })),
     );
     await advanceListing(pastContext, { id, status, provider, moderator: accounts.morgan });
     return id;

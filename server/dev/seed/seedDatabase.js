@@ -1,5 +1,7 @@
 const { updateListing } = require("../../services/listings/listingEditing");
 const { archiveListing } = require("../../services/listings/listingLifecycle");
+const { addFavourite, setFavouriteNote } = require("../../services/saved/favourites");
+const { createSavedSearch } = require("../../services/saved/savedSearches");
 const { seedAccounts } = require("./accounts");
 const { backdateContext } = require("./backdating");
 const { seedConversations } = require("./conversations");
@@ -8,6 +10,22 @@ const { seedScreening } = require("./screening");
 const { seedViewings } = require("./viewings");
 
 const ACCOUNT_AGE_HOURS = 24 * 120;
+
+async function seedSavedItems(context, { maya }, { featured }) {
+  for (const name of ["quietRoom", "unionSquareSuite", "glassOffice", "cornerLoft"]) {
+    await addFavourite(context, maya, featured[name]);
+  }
+  await context.models.Favourite.update(
+    { savedPrice: 4100 },
+    { where: { listingId: featured.glassOffice } },
+  );
+  const note = "Best light so far. Ask about a second key for the bike room.";
+  await setFavouriteNote(context, maya, { listingId: featured.cornerLoft, note });
+  await createSavedSearch(backdateContext(context, 100), maya, {
+    name: "Room for the team and the dog",
+    filter: { city: "New York, NY", capacityMin: 8, amenities: ["pet_friendly"] },
+  });
+}
 
 // These come last, so that Saved and Viewings show "Being updated" and "No longer available".
 async function withdrawSavedListings(context, { daniel }, { featured }) {
@@ -29,6 +47,7 @@ async function seedDatabase(context, { photoDirectory } = {}) {
   await seedScreening(context, accounts);
   await seedViewings(context, accounts, listingIds);
   await seedConversations(context, accounts, listingIds);
+  await seedSavedItems(context, accounts, listingIds);
   await withdrawSavedListings(context, accounts, listingIds);
   await context.models.QueuedMail.truncate();
 }
