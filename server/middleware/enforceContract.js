@@ -20,6 +20,8 @@ function enforceContract({ uploadStorage }, { validateResponses }) {
     // The validator mutates the document that it is given.
     apiSpec: JSON.parse(JSON.stringify(apiDocument)),
     validateRequests: { allErrors: true },
+    // The default mode accepts dates like February 30.
+    ajvFormats: { mode: "full" },
     validateResponses,
     validateSecurity: { handlers: SECURITY_HANDLERS },
     fileUploader: {
