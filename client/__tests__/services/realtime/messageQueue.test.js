@@ -151,7 +151,7 @@ describe("after the server rejects a message", () => {
   test("a retry sends the thread's messages in their original order", async () => {
     const { server, queue } = await createQueueWithRejection();
 
-    queue.retryThread("thread-1");
+    queue.retryMessage("B");
     ["C", "A"].forEach((clientId) => server.emitEvent("message.ack", { clientId }));
 
     expect(getSentBodies(server)).toEqual(["A", "C", "A", "B"]);

@@ -115,7 +115,7 @@ export function createMessageQueue({
     subscribe,
     getMessages: () => messages,
     enqueueMessage: (message) => dispatch({ type: "enqueued", message }),
-    retryThread: (threadKey) => dispatch({ type: "retried", threadKey }),
+    retryMessage: (clientId) => dispatch({ type: "retried", clientId }),
     removeMessage: (clientId) => dispatch({ type: "removed", clientId }),
   };
 }

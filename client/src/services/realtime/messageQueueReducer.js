@@ -25,12 +25,20 @@ function requeueSending(messages) {
   return setStatus(messages, ({ status }) => status === "sending", "queued");
 }
 
+function findThreadKey(messages, clientId) {
+  return messages.find((message) => message.clientId === clientId)?.threadKey;
+}
+
 /** The thread's later messages fail too: sending them would put them ahead of a retry. */
-function failThread(messages, clientId, errorCode) {
-  const rejectedMessage = messages.find((message) => message.clientId === clientId);
-  const isAffected = ({ threadKey, status }) =>
-    threadKey === rejectedMessage?.threadKey && status !== "failed";
-  return setStatus(messages, isAffected, "failed", errorCode);
+function failThread(messages, threadKey, errorCode) {
+  const isPending = (message) => message.threadKey === threadKey && message.status !== "failed";
+  return setStatus(messages, isPending, "failed", errorCode);
+}
+
+/** All of the thread's failed messages are sent again, so that they keep their order. */
+function requeueThread(messages, threadKey) {
+  const isFailed = (message) => message.threadKey === threadKey && message.status === "failed";
+  return setStatus(messages, isFailed, "queued");
 }
 
 /**
@@ -48,13 +56,9 @@ export function reduceMessageQueue(messages, action) {
     case "connectionLost":
       return requeueSending(messages);
     case "rejected":
-      return failThread(messages, action.clientId, action.errorCode);
+      return failThread(messages, findThreadKey(messages, action.clientId), action.errorCode);
     case "retried":
-      return setStatus(
-        messages,
-        ({ threadKey, status }) => threadKey === action.threadKey && status === "failed",
-        "queued",
-      );
+      return requeueThread(messages, findThreadKey(messages, action.clientId));
     case "removed":
       return messages.filter(({ clientId }) => clientId !== action.clientId);
     default:

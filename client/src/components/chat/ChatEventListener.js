@@ -1,0 +1,6 @@
+import { useChatEvents } from "../../hooks/useChatEvents";
+
+export function ChatEventListener() {
+  useChatEvents();
+  return null;
+}

@@ -1,0 +1,16 @@
+import { getErrorMessage } from "../../utils/errorMessages/getErrorMessage";
+
+const LISTING_CLOSED_TEXT = "This space isn't taking new chats right now.";
+
+// Other features use these codes too, with wording that does not fit a message.
+const TEXT_BY_CODE = {
+  listing_unavailable: LISTING_CLOSED_TEXT,
+  not_found: LISTING_CLOSED_TEXT,
+  own_listing: "This is your own listing.",
+  rate_limited: "You've sent a lot in a short time. Try again later.",
+};
+
+/** Explains the code of a `message.error` event, or a thread's restriction. */
+export function getSendFailureText(code) {
+  return TEXT_BY_CODE[code] ?? getErrorMessage({ code });
+}
