@@ -47,6 +47,18 @@ function getModerationActions(moderator, itemType, item) {
   return isOwnItem(moderator, itemType, item) ? [] : ITEM_RULES[itemType].getActions(item);
 }
 
+/** An open report also offers the sanctions that its listing and its account allow. */
+function getReportActions(moderator, { report, listing }) {
+  const reportActions = getModerationActions(moderator, "report", report);
+  if (reportActions.length === 0) return [];
+
+  const sanctions = [
+    ...(listing ? getModerationActions(moderator, "listing", listing) : []),
+    ...getModerationActions(moderator, "user", report.reportedUser),
+  ].filter((action) => action === "take_down" || action === "suspend");
+  return [...reportActions, ...sanctions];
+}
+
 /**
  * @param {{id: string}} moderator
  * @param {keyof typeof ITEM_RULES} itemType
@@ -77,6 +89,7 @@ module.exports = {
   getSubjectAttribute,
   isOwnItem,
   getModerationActions,
+  getReportActions,
   assertModerationAction,
   normalizeReason,
 };

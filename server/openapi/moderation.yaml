@@ -57,6 +57,7 @@ paths:
       parameters:
         - $ref: "#/components/parameters/Id"
       requestBody:
+        required: false
         content:
           application/json:
             schema:

@@ -3,6 +3,7 @@ const { assertModerationAction, normalizeReason } = require("../../domain/modera
 const { lockListings } = require("../listings/listingRecords");
 const { rejectListing, takeDownListing, verifyListing } = require("../listings/listingTransitions");
 const { createNotification } = require("../notifications/notifications");
+const { lockProfilesShared } = require("../profileLocks");
 const { cancelOpenViewings } = require("../viewings/viewingCancellation");
 const { recordAuditEvent } = require("./auditLog");
 
@@ -28,12 +29,11 @@ const NOTIFICATION_BUILDERS = {
 
 // Suspension and deletion lock the profile before its listings, so this uses the same order.
 async function lockListingWithProvider(context, id, transaction) {
-  const { Listing, Profile } = context.models;
+  const { Listing } = context.models;
   const unlockedListing = await Listing.findByPk(id, { attributes: ["providerId"], transaction });
   if (!unlockedListing) throw new NotFoundError("Listing", id);
 
-  const lock = transaction.LOCK.KEY_SHARE;
-  const provider = await Profile.findByPk(unlockedListing.providerId, { lock, transaction });
+  const [provider] = await lockProfilesShared(context, [unlockedListing.providerId], transaction);
   const [listing] = await lockListings(context, { id }, transaction);
   if (!listing) throw new NotFoundError("Listing", id);
   return Object.assign(listing, { provider });

@@ -3,6 +3,7 @@ const { NotFoundError } = require("../../domain/errors");
 const { compareWithVerifiedVersion } = require("../../domain/listingChanges");
 const {
   getModerationActions,
+  getReportActions,
   getSubjectAttribute,
   isOwnItem,
 } = require("../../domain/moderationActions");
@@ -99,7 +100,7 @@ async function getCheckReview(context, viewer, { id }) {
  */
 async function getReportReview(context, viewer, { id }) {
   const { Listing, Report } = context.models;
-  const report = await Report.findByPk(id, { include: "reporter" });
+  const report = await Report.findByPk(id, { include: ["reporter", "reportedUser"] });
   if (!report || isOwnItem(viewer, "report", report)) throw new NotFoundError("Report", id);
 
   const [commonData, queue, listing, messages] = await Promise.all([
@@ -108,7 +109,8 @@ async function getReportReview(context, viewer, { id }) {
     report.targetType === "listing" ? Listing.findByPk(report.targetId) : null,
     findReportedMessages(context, report),
   ]);
-  return { ...commonData, queue, report, listing, messages };
+  const allowedActions = getReportActions(viewer, { report, listing });
+  return { ...commonData, queue, report, listing, messages, allowedActions };
 }
 
 /**

@@ -1,3 +1,5 @@
+const fc = require("fast-check");
+const sharp = require("sharp");
 const { createMember } = require("./profiles");
 
 /** Creates an open Report row, by default about a new member and from another new member. */
@@ -17,4 +19,13 @@ async function createUserReport(context, overrides = {}) {
   });
 }
 
-module.exports = { createUserReport };
+/** Renders a JPEG of smooth random color fields. Equal seeds give equal images. */
+function renderRandomPhoto(seed) {
+  const raw = { width: 16, height: 12, channels: 3 };
+  const byteCount = raw.width * raw.height * raw.channels;
+  const pixelArbitrary = fc.uint8Array({ minLength: byteCount, maxLength: byteCount });
+  const [pixels] = fc.sample(pixelArbitrary, { seed, numRuns: 1, unbiased: true });
+  return sharp(Buffer.from(pixels), { raw }).resize(800).jpeg().toBuffer();
+}
+
+module.exports = { createUserReport, renderRandomPhoto };
