@@ -1,6 +1,8 @@
-import { apiClient } from "./apiClient";
+import { apiClient, resolveApiUrl } from "./apiClient";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */
+
+const DOCUMENT_TIMEOUT_MS = 120_000;
 
 const REVIEW_PATHS = {
   listing: "/moderation/listings",
@@ -34,6 +36,19 @@ export async function fetchReview(itemType, id) {
 /** @returns {Promise<{items: Schemas["SuspendedAccount"][], nextCursor: string | null}>} */
 export async function fetchSuspendedAccounts(cursor) {
   const response = await apiClient.get("/moderation/suspended-users", { params: { cursor } });
+  return response.data;
+}
+
+export function getCheckDocumentUrl(checkId) {
+  return resolveApiUrl(`/checks/${checkId}/document`);
+}
+
+/** @returns {Promise<ArrayBuffer>} */
+export async function fetchCheckDocument(checkId) {
+  const response = await apiClient.get(`/checks/${checkId}/document`, {
+    responseType: "arraybuffer",
+    timeout: DOCUMENT_TIMEOUT_MS,
+  });
   return response.data;
 }
 

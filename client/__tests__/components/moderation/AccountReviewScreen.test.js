@@ -1,0 +1,33 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { buildAccountReview, buildAccountStanding } from "../../../test/factories/moderation";
+import { pressButton } from "../../../test/interactions";
+import { renderModeratorScreen } from "../../../test/renderModeratorScreen";
+
+test("a suspension names its consequences first", async () => {
+  await renderModeratorScreen("AccountReview", {
+    params: { userId: "provider-1" },
+    api: { "GET /moderation/users/:id": buildAccountReview() },
+  });
+
+  await pressButton("Suspend account");
+
+  expect(screen.getByText(/their listings are hidden/)).toBeOnTheScreen();
+});
+
+test("an account is restored from the list of suspended accounts", async () => {
+  const account = buildAccountStanding({ status: "suspended" });
+  const items = [{ id: account.id, displayName: "Daniel Reyes", suspendedAt: account.createdAt }];
+  await renderModeratorScreen("SuspendedAccounts", {
+    api: {
+      "GET /moderation/suspended-users": { items, nextCursor: null },
+      "GET /moderation/users/:id": buildAccountReview({ account, allowedActions: ["restore"] }),
+      "POST /moderation/users/provider-1/restore": {},
+    },
+  });
+  await pressButton(/Daniel Reyes/);
+  await pressButton("Restore account");
+
+  await pressButton("Restore");
+
+  expect(await screen.findByText("Account restored")).toBeOnTheScreen();
+});
