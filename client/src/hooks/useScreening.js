@@ -1,11 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useAuth } from "../context/AuthContext";
 import { useDevice } from "../context/DeviceContext";
+import { useSocketEvent } from "../context/SocketContext";
 import {
   fetchScreeningProfile,
   saveScreeningProfile,
   submitCheck,
 } from "../services/api/screeningApi";
+import { refreshQueries } from "../services/realtime/queryRefresh";
 
 const SCREENING_KEY = ["screening"];
 
@@ -30,5 +32,13 @@ export function useSubmitCheck() {
     mutationFn: async ({ document, consent }) =>
       submitCheck({ documentPart: await createUploadPart(document), consent }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: SCREENING_KEY }),
+  });
+}
+
+/** Refetches the check when a moderator decides it. */
+export function useCheckUpdates() {
+  const queryClient = useQueryClient();
+  useSocketEvent("notification.new", ({ target }) => {
+    if (target.type === "screening") refreshQueries(queryClient, SCREENING_KEY);
   });
 }

@@ -4,6 +4,7 @@ const FORMAT_OPTIONS = {
   date: { weekday: "short", month: "short", day: "numeric" },
   monthDay: { month: "short", day: "numeric" },
   time: { hour: "numeric", minute: "2-digit" },
+  hour: { hour: "numeric" },
   zone: { hour: "numeric", timeZoneName: "short" },
 };
 
@@ -51,6 +52,14 @@ export function formatSlotList(slots, timeZone) {
   if (slots.length === 1) return formatSlot(slots[0], timeZone);
   const shortSlots = slots.map((slot) => formatShortSlot(slot, timeZone));
   return `${shortSlots.join(" or ")} ${formatZone(slots[0], timeZone)}`;
+}
+
+/** The first 10 AM in `timeZone` after `instant`, where the time picker starts. */
+export function findNextMorning(instant, timeZone) {
+  const firstHourMs = (Math.floor(new Date(instant) / HOUR_MS) + 1) * HOUR_MS;
+  // The day on which daylight saving time ends has 25 hours.
+  const hours = Array.from({ length: 25 }, (_, index) => new Date(firstHourMs + index * HOUR_MS));
+  return hours.find((hour) => /^10(\sAM)?$/.test(formatInZone(hour, timeZone, "hour"))) ?? hours[0];
 }
 
 const COUNTDOWN_UNITS = [

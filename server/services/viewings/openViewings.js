@@ -24,18 +24,4 @@ function findOpenViewing(context, { listingId, seekerId }, transaction) {
   });
 }
 
-/**
- * @param {import("../../context").Context} context
- * @param {string[]} listingIds
- * @returns {Promise<Map<string, number>>} A listing with no upcoming viewing has no entry.
- */
-async function countAcceptedViewings(context, listingIds) {
-  const rows = await context.models.ViewingRequest.count({
-    where: { listingId: listingIds, ...buildOpenCondition(context.clock.now(), "accepted") },
-    attributes: ["listingId"],
-    group: ["listingId"],
-  });
-  return new Map(rows.map(({ listingId, count }) => [listingId, count]));
-}
-
-module.exports = { buildOpenCondition, countAcceptedViewings, findOpenViewing };
+module.exports = { buildOpenCondition, findOpenViewing };

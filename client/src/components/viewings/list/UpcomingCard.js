@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useDialer } from "../../../hooks/useDialer";
+import { formatSlot } from "../../../utils/slotFormat";
+import { ActionMenu } from "../../shared/ActionMenu";
+import { ButtonRow } from "../../shared/ButtonRow";
+import { Card } from "../../shared/Card";
+import { IconButton } from "../../shared/IconButton";
+import { ListingRow } from "../../shared/ListingRow";
+import { CalendarButton } from "../CalendarButton";
+import { CancelViewingSheet } from "../CancelViewingSheet";
+import { OverlapNotice } from "../OverlapNotice";
+import { ViewingChatButton } from "../ViewingChatButton";
+import { CardHeading } from "./CardHeading";
+import { RequestLink } from "./RequestLink";
+
+/** An accepted viewing, for either party. */
+export function UpcomingCard({ viewing }) {
+  const navigation = useNavigation();
+  const dialNumber = useDialer();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { id, listing, provider, seeker, teamSize } = viewing;
+  const isSeeker = viewing.role === "seeker";
+  const time = formatSlot(viewing.chosenSlot, listing.timeZone);
+
+  const menuActions = [
+    {
+      label: "View details",
+      icon: "file-text",
+      onPress: () => navigation.navigate("ViewingRequest", { requestId: id }),
+    },
+    isSeeker &&
+      provider.phone && {
+        label: `Call ${provider.firstName}`,
+        icon: "phone",
+        onPress: () => dialNumber(provider.phone),
+      },
+    viewing.allowedActions.includes("cancel") && {
+      label: "Cancel viewing",
+      icon: "x-circle",
+      destructive: true,
+      onPress: () => setIsCancelling(true),
+    },
+  ].filter(Boolean);
+
+  return (
+    <Card tone="success">
+      <RequestLink viewing={viewing}>
+        <CardHeading title={time} status={viewing.status} />
+        <ListingRow
+          listing={listing}
+          subtitle={isSeeker ? listing.address : `${seeker.firstName} · team of ${teamSize}`}
+        />
+      </RequestLink>
+      <OverlapNotice viewing={viewing} />
+      <ButtonRow grow="first">
+        <CalendarButton viewing={viewing} variant="secondary" compact />
+        <ViewingChatButton viewing={viewing} label="Chat" icon="message-circle" />
+        <IconButton
+          variant="outlined"
+          icon="more-horizontal"
+          label={`More actions for ${listing.title}`}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </ButtonRow>
+      <ActionMenu
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={time}
+        actions={menuActions}
+      />
+      <CancelViewingSheet
+        viewing={viewing}
+        visible={isCancelling}
+        onClose={() => setIsCancelling(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect, useState } from "react";
+
+const UPDATE_INTERVAL_MS = 30_000;
+
+/** The current time in milliseconds, for text that counts down in minutes. */
+export function useCurrentTime() {
+  const [currentTime, setCurrentTime] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setCurrentTime(Date.now()), UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return currentTime;
+}
