@@ -8,7 +8,8 @@ const SQUARE_FEET_PER_SQUARE_METER = 10.7639;
 // A web visitor has no units setting, so the page shows both.
 function formatSize(sizeSqm, locale) {
   const formatArea = (area) => area.toLocaleString(locale, { maximumFractionDigits: 0 });
-  return `${formatArea(sizeSqm)} m² (${formatArea(sizeSqm * SQUARE_FEET_PER_SQUARE_METER)} sq ft)`;
+  const squareFeet = formatArea(sizeSqm * SQUARE_FEET_PER_SQUARE_METER);
+  return `${formatArea(sizeSqm)} m² (${squareFeet}\u00a0sq\u00a0ft)`;
 }
 
 function formatAvailability({ availableFrom, timeZone }, locale, now) {
