@@ -68,7 +68,6 @@ const TABLES_SQL = `
     listing_count integer NOT NULL
   );
   CREATE INDEX city_listing_counts_city ON city_listing_counts (city);
-  CREATE INDEX city_listing_counts_largest ON city_listing_counts (listing_count);
 `;
 
 const TRIGGER_SQL = `

@@ -1,24 +1,22 @@
 const { apiDocument } = require("../../config/contract");
 const { decodeCursor, encodeCursor } = require("../../domain/cursor");
 const { ValidationError } = require("../../domain/errors");
-const { hasCenter, omitArea, parseSearchFilter } = require("../../domain/searchFilter");
+const { hasCenter, parseSearchFilter } = require("../../domain/searchFilter");
 const { buildStatement, queryRows } = require("../sqlBindings");
 const { SORTS, buildPageSql } = require("./pageSql");
 
 const DEFAULT_PAGE_SIZE = apiDocument.components.parameters.Limit.schema.default;
 
-const RADIUS_STEPS_KM = [0.5, 2, 8];
+const RADIUS_STEPS_KM = [0.25, 1, 4, 16];
 
-// A prepared statement reuses one plan for all values. That is safe only where one index is best
-// for every city or center, and it must be limited to a few shapes to bound each connection's memory.
+// A prepared statement reuses one plan for all values, and holds memory in every connection. It
+// suits only the few shapes for which one index is best in every city and around every center.
 function hasFixedPlan({ filter, sort, rowLimit }) {
-  const { pricePeriod, ...otherFilters } = omitArea(filter);
-  const isSortedByIndex = hasCenter(filter) ? sort === "distance" && !filter.city : true;
+  const indexedFields = sort === "distance" ? ["centerLat", "centerLng", "radiusKm"] : ["city"];
+  const { pricePeriod, ...restrictions } = filter;
   return (
-    isSortedByIndex &&
-    !filter.bounds &&
-    Object.keys(otherFilters).length === 0 &&
-    rowLimit === DEFAULT_PAGE_SIZE + 1
+    rowLimit === DEFAULT_PAGE_SIZE + 1 &&
+    Object.keys(restrictions).every((field) => indexedFields.includes(field))
   );
 }
 

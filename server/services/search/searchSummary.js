@@ -22,7 +22,8 @@ async function hasMatch(context, filter) {
   return rows.length > 0;
 }
 
-// One scan counts every variant, however many filters are set.
+// One scan counts every variant, however many filters are set. GROUP BY () gives one row even when
+// none is.
 function buildAttributeRelaxationsSql(filter, bind) {
   const conditions = buildAttributeConditions(filter, bind);
   const columnNames = conditions.map((_, index) => `meets_${index}`);
