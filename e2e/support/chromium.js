@@ -3,9 +3,17 @@ const path = require("node:path");
 const { chromium } = require("playwright-core");
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// Each new context would otherwise load the address bar's popups, for two seconds of CPU time.
+const LAUNCH_ARGUMENTS = [
+  "--disable-gpu",
+  "--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+];
 
 function launchChromium() {
-  return chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? findChromium() });
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    args: LAUNCH_ARGUMENTS,
+  });
 }
 
 function findChromium() {

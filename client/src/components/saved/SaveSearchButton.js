@@ -5,16 +5,22 @@ import { useSnackbar } from "../../context/SnackbarContext";
 import { useRequireOnline } from "../../hooks/useRequireOnline";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { useCreateSavedSearch, useSavedSearches } from "../../hooks/useSavedSearches";
+import { colors } from "../../theme/theme";
 import { getFilterKey, suggestSearchName } from "../../utils/savedSearches";
 import { Button } from "../shared/Button";
+import { IconButton } from "../shared/IconButton";
 import { TextButton } from "../shared/TextButton";
 import { SearchNameSheet } from "./SearchNameSheet";
 
-const SAVE_LABELS = { text: "Save search", button: "Tell me when one is listed" };
+const BUTTONS_BY_VARIANT = {
+  text: TextButton,
+  icon: (props) => <IconButton color={colors.primary} iconSize={20} {...props} />,
+  button: (props) => <Button variant="secondary" {...props} />,
+};
 
 /**
- * Saves `filter`, which has the shape of the API's SearchFilter. `variant` is text, for a result
- * header, or button, for an empty state.
+ * Saves `filter`, which has the shape of the API's SearchFilter. `variant` is text or icon, for a
+ * result header, or button, for an empty state.
  */
 export function SaveSearchButton({ filter, placeLabel = null, variant = "text" }) {
   const navigation = useNavigation();
@@ -41,17 +47,15 @@ export function SaveSearchButton({ filter, placeLabel = null, variant = "text" }
     });
   }
 
+  const VariantButton = BUTTONS_BY_VARIANT[variant];
+  const saveLabel = variant === "button" ? "Tell me when one is listed" : "Save search";
   const buttonProps = isSaved
     ? { icon: "check", label: "Search saved", onPress: openSavedSearches }
-    : { icon: "bell", label: SAVE_LABELS[variant], onPress: openSheet };
+    : { icon: "bell", label: saveLabel, onPress: openSheet };
 
   return (
     <>
-      {variant === "text" ? (
-        <TextButton {...buttonProps} />
-      ) : (
-        <Button variant="secondary" {...buttonProps} />
-      )}
+      <VariantButton {...buttonProps} />
       <SearchNameSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
