@@ -27,6 +27,15 @@ module.exports = [
       await app.tap("Show photo 2");
     },
   },
+  {
+    name: "listing-detail-gallery-zoomed",
+    user: "guest",
+    async run({ app, page, backend }) {
+      await openLoft({ app, backend });
+      await app.tap(/^Photo 1 of/);
+      await page.mouse.dblclick(195, 400);
+    },
+  },
   { name: "listing-detail-own", user: "provider", run: openLoft },
   {
     name: "listing-detail-from-card",
@@ -34,7 +43,7 @@ module.exports = [
     async run({ app }) {
       await app.open("/saved");
       await app.stallRequests(LISTING_PATH);
-      await app.tap(/^Corner loft/);
+      await app.tap(/Corner loft/);
     },
   },
   {
@@ -43,7 +52,7 @@ module.exports = [
     async run({ app }) {
       await app.open("/saved");
       await app.setOffline(true);
-      await app.tap(/^Corner loft/);
+      await app.tap(/Corner loft/);
     },
   },
   {

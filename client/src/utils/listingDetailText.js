@@ -31,6 +31,12 @@ export function listTerms(listing, { formatCount, formatPrice, formatPriceWithPe
     .map(([label, value]) => ({ label, value }));
 }
 
+/** "Per person", "$520 per person" or "Whole space": short enough to sit beside a button. */
+export function describeFooterPrice({ priceBasis, pricePerPerson, capacity }, { formatPrice }) {
+  if (priceBasis === "per_person") return "Per person";
+  return capacity > 1 ? `${formatPrice(pricePerPerson)} per person` : "Whole space";
+}
+
 /** "4.8 · 23 ratings", or "New provider". */
 export function describeRating({ ratingAverage, ratingCount }, { formatCount }) {
   if (!ratingCount) return "New provider";

@@ -37,6 +37,7 @@ export function CompareScreen({ navigation, route }) {
     const missingCount = listingIds.length - listings.length;
     return (
       <>
+        <OfflineBanner message="Offline. Reconnect to request a viewing." />
         {missingCount > 0 && (
           <Banner
             icon="eye-off"
@@ -62,7 +63,6 @@ export function CompareScreen({ navigation, route }) {
           )
         }
       />
-      <OfflineBanner />
       <QueryContent query={query} skeleton={<CompareSkeleton />}>
         {renderComparison}
       </QueryContent>

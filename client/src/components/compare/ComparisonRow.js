@@ -40,7 +40,12 @@ function Cell({ listingTitle, text, isBest }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  row: {
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   label: { alignSelf: "flex-start" },
   cell: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flexShrink: 1 },

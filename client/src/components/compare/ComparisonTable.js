@@ -10,7 +10,7 @@ import { compareListings, hasComparablePrices } from "../../utils/comparison";
 import { Footer } from "../shared/Footer";
 import { Notice } from "../shared/Notice";
 import { RequestViewingButton } from "../viewings/RequestViewingButton";
-import { ColumnHeading } from "./ColumnHeading";
+import { ColumnPhotos, ColumnTitles } from "./ColumnHeadings";
 import { Columns } from "./Columns";
 import { ComparisonRow } from "./ComparisonRow";
 
@@ -30,15 +30,12 @@ export function ComparisonTable({ listings }) {
   return (
     <Animated.ScrollView horizontal bounces={false} onScroll={handleScroll}>
       <View style={{ width: tableWidth }}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Columns style={styles.block}>
-            {listings.map((listing) => (
-              <ColumnHeading key={listing.id} listing={listing} />
-            ))}
-          </Columns>
+        <ScrollView stickyHeaderIndices={[1]} contentContainerStyle={styles.content}>
+          <ColumnPhotos listings={listings} />
+          <ColumnTitles listings={listings} />
           {!hasComparablePrices(listings) && (
             <Animated.View
-              style={[styles.block, { width: width - 2 * spacing.gutter }, pinnedStyle]}
+              style={[styles.notice, { width: width - 2 * spacing.gutter }, pinnedStyle]}
             >
               <Notice
                 icon="info"
@@ -64,5 +61,5 @@ export function ComparisonTable({ listings }) {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.gutter },
-  block: { marginBottom: spacing.md },
+  notice: { marginTop: spacing.md },
 });

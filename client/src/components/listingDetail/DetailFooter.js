@@ -1,8 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { useFormatters } from "../../context/FormattersContext";
 import { addPriceBasis } from "../../services/listingPricing";
-import { sizes, spacing } from "../../theme/theme";
+import { colors, sizes, spacing } from "../../theme/theme";
+import { describeFooterPrice } from "../../utils/listingDetailText";
 import { ListingPrice } from "../browse/ListingPrice";
+import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { Footer } from "../shared/Footer";
 import { RequestViewingButton } from "../viewings/RequestViewingButton";
@@ -12,19 +15,25 @@ export function DetailFooter({ listing, isPartial }) {
   return (
     <Footer>
       <View style={styles.row}>
-        {listing.price ? (
-          <ListingPrice
-            listing={addPriceBasis(listing)}
-            stacked
-            showBasis={Boolean(listing.capacity)}
-            style={styles.price}
-          />
-        ) : null}
+        {listing.price ? <FooterPrice listing={addPriceBasis(listing)} /> : null}
         <View style={styles.action}>
           <MainAction listing={listing} isPartial={isPartial} />
         </View>
       </View>
     </Footer>
+  );
+}
+
+function FooterPrice({ listing }) {
+  const formatters = useFormatters();
+
+  return (
+    <View accessible style={styles.price}>
+      <ListingPrice listing={listing} showBasis={false} />
+      <AppText variant="caption" color={colors.textSecondary}>
+        {describeFooterPrice(listing, formatters)}
+      </AppText>
+    </View>
   );
 }
 

@@ -26,7 +26,7 @@ export function FavouriteSummary({ favourite: { listing, card } }) {
             style={styles.firstLine}
           />
           <Title>{listing.title}</Title>
-          <DetailLine>{describeLocation(listing, formatters)}</DetailLine>
+          <DetailLine numberOfLines={1}>{describeLocation(listing, formatters)}</DetailLine>
         </View>
       </View>
     );
@@ -43,7 +43,7 @@ export function FavouriteSummary({ favourite: { listing, card } }) {
         />
         <Title>{card.title}</Title>
         <DetailLine>{describeSpace(card, formatters)}</DetailLine>
-        <DetailLine>{describeLocation(card, formatters)}</DetailLine>
+        <DetailLine numberOfLines={1}>{describeLocation(card, formatters)}</DetailLine>
       </View>
     </ListingLink>
   );
@@ -57,12 +57,8 @@ function Title({ children }) {
   );
 }
 
-function DetailLine({ children }) {
-  return (
-    <AppText variant="caption" color={colors.textSecondary}>
-      {children}
-    </AppText>
-  );
+function DetailLine(textProps) {
+  return <AppText variant="caption" color={colors.textSecondary} {...textProps} />;
 }
 
 const styles = StyleSheet.create({
