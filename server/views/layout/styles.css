@@ -69,10 +69,28 @@ input {
   border-radius: 16px;
   object-fit: cover;
 }
-.facts {
+.chips {
   display: flex;
   flex-wrap: wrap;
-  gap: 12px 32px;
+  gap: 8px;
+  margin: 8px 0;
+  padding: 0;
+  list-style: none;
+}
+.chips li {
+  padding: 6px 12px;
+  border: 1px solid #e2e8f0;
+  border-radius: 12px;
+  background: #ffffff;
+  font-size: 14px;
+}
+.nowrap {
+  white-space: nowrap;
+}
+.facts {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(max(110px, 30%), 1fr));
+  gap: 12px 16px;
 }
 .facts dt {
   color: #475569;
