@@ -3,6 +3,9 @@ import { buildAccountReview, buildAccountStanding } from "../../../test/factorie
 import { pressButton } from "../../../test/interactions";
 import { renderModeratorScreen } from "../../../test/renderModeratorScreen";
 
+// FlashList updates its layout from timers, which only fake timers keep inside act.
+jest.useFakeTimers();
+
 test("a suspension names its consequences first", async () => {
   await renderModeratorScreen("AccountReview", {
     params: { userId: "provider-1" },

@@ -4,6 +4,9 @@ import { buildListingReview, buildQueuedListing } from "../../../test/factories/
 import { buildProfile } from "../../../test/factories/profiles";
 import { renderModeratorScreen } from "../../../test/renderModeratorScreen";
 
+// FlashList updates its layout from timers, which only fake timers keep inside act.
+jest.useFakeTimers();
+
 const buildPage = (items) => ({ items, nextCursor: null });
 
 function renderQueue(api, options) {

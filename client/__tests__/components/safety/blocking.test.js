@@ -6,6 +6,9 @@ import { NETWORK_FAILURE } from "../../../test/apiStub";
 import { pressButton } from "../../../test/interactions";
 import { renderScreen } from "../../../test/renderScreen";
 
+// FlashList updates its layout from timers, which only fake timers keep inside act.
+jest.useFakeTimers();
+
 function BlockButton() {
   const { confirmBlock } = useBlockUser();
   return <Button label="Open" onPress={() => confirmBlock({ id: "user-1", name: "Daniel" })} />;
