@@ -18,11 +18,6 @@ export function AddPhotoTile({ label, icon, isCover = false, onPress }) {
       <AppText variant={isCover ? "subheading" : "label"} color={colors.primary} align="center">
         {label}
       </AppText>
-      {isCover && (
-        <AppText variant="bodySmall" color={colors.textSecondary} align="center">
-          A wide shot in daylight makes the best cover.
-        </AppText>
-      )}
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import { spacing } from "../../theme/theme";
 import { ActionMenu } from "../shared/ActionMenu";
 import { Button } from "../shared/Button";
 import { ButtonRow } from "../shared/ButtonRow";
+import { Notice } from "../shared/Notice";
 import { AddPhotoTile } from "./AddPhotoTile";
 import { FailedPhotoTile } from "./FailedPhotoTile";
 import { PhotoMenu } from "./PhotoMenu";
@@ -34,6 +35,7 @@ export function PhotoEditor({ photoUploads }) {
             <Button key={action.label} compact variant="secondary" {...action} />
           ))}
         </ButtonRow>
+        <Notice icon="sun" message="A wide shot in daylight makes the best cover photo." />
       </>
     );
   }

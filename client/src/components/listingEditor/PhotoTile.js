@@ -7,14 +7,14 @@ import { ListingPhoto } from "../shared/ListingPhoto";
 import { Touchable } from "../shared/Touchable";
 import { photoTileStyles } from "./photoTileStyles";
 
+const OFFLINE_TEXT = "Waiting for a connection";
+
 export function PhotoTile({ upload: { file, photo, progress = 0 }, index, onPress }) {
+  const isOnline = useIsOnline();
   const isCover = index === 0;
   const percentage = Math.round(progress * 100);
-  const labelParts = [
-    `Photo ${index + 1}`,
-    isCover && "cover",
-    !photo && `${percentage}% uploaded`,
-  ];
+  const uploadState = isOnline ? `${percentage}% uploaded` : OFFLINE_TEXT;
+  const labelParts = [`Photo ${index + 1}`, !photo && uploadState, isCover && "cover"];
 
   return (
     <Touchable
@@ -24,15 +24,13 @@ export function PhotoTile({ upload: { file, photo, progress = 0 }, index, onPres
       style={[photoTileStyles.tile, isCover && photoTileStyles.cover]}
     >
       <ListingPhoto url={file?.uri ?? photo.thumbnailUrl} style={StyleSheet.absoluteFill} />
-      {!photo && <UploadOverlay percentage={percentage} />}
+      {!photo && <UploadOverlay percentage={percentage} isOnline={isOnline} />}
       {isCover && <Badge label="Cover" tone="light" style={styles.badge} />}
     </Touchable>
   );
 }
 
-function UploadOverlay({ percentage }) {
-  const isOnline = useIsOnline();
-
+function UploadOverlay({ percentage, isOnline }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       {isOnline ? (
@@ -41,7 +39,7 @@ function UploadOverlay({ percentage }) {
         </View>
       ) : (
         <AppText variant="label" color={colors.textInverse} align="center">
-          Waiting for a connection
+          {OFFLINE_TEXT}
         </AppText>
       )}
     </View>

@@ -46,7 +46,6 @@ export function StepChecklist({ form: { submitErrors, steps }, preview }) {
     return (
       <ListRow
         key={step}
-        accessibilityLabel={`${title}: ${subtitle}`}
         leading={<IconCircle size={32} {...iconProps} />}
         title={title}
         subtitle={subtitle}

@@ -10,17 +10,18 @@ import { Touchable } from "../shared/Touchable";
 import { ListingStatistics } from "./ListingStatistics";
 import { MyListingSummary } from "./MyListingSummary";
 import { NextActionButton } from "./NextActionButton";
-import { StatusNote } from "./StatusNote";
+import { ReviewNote } from "./ReviewNote";
 
 /** A press opens the editor, and a long press starts a selection. */
 export const MyListingCard = memo(function MyListingCard({ listing, onOpenMenu, onSelect }) {
   const actions = useOwnListingActions();
   const hasNextAction = canSubmitListing(listing);
+  const hasReviewNote = listing.status === "pending" || listing.status === "rejected";
   const wasEverVerified = listing.verifiedAt !== null;
 
   // The last section shares its row with the menu button.
   const sections = [
-    listing.status !== "verified" && <StatusNote key="note" listing={listing} />,
+    hasReviewNote && <ReviewNote key="note" listing={listing} />,
     wasEverVerified && <ListingStatistics key="statistics" statistics={listing.statistics} />,
     hasNextAction && <NextActionButton key="action" listing={listing} actions={actions} />,
   ].filter(Boolean);

@@ -1,16 +1,24 @@
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { colors, radius, sizes, spacing } from "../../theme/theme";
-import { LISTING_STATUSES, getListingTitle } from "../../utils/ownListings";
+import {
+  LISTING_STATUSES,
+  describeMissingFields,
+  getListingTitle,
+  isListingComplete,
+} from "../../utils/ownListings";
 import { AppText } from "../shared/AppText";
 import { Badge } from "../shared/Badge";
 import { ListingPhoto } from "../shared/ListingPhoto";
 
-/** Cover, title, price, unit code and status. */
+/** Cover, title, unit code and status, with the price or with what the listing still needs. */
 export function MyListingSummary({ listing }) {
   const { formatPriceWithPeriod } = useFormatters();
   const { price, pricePeriod, externalId, photos, status } = listing;
-  const priceText = price === null ? "Price missing" : formatPriceWithPeriod(price, pricePeriod);
+  const isComplete = isListingComplete(listing);
+  const detail = isComplete
+    ? formatPriceWithPeriod(price, pricePeriod)
+    : describeMissingFields(listing);
 
   return (
     <View style={styles.row}>
@@ -20,8 +28,12 @@ export function MyListingSummary({ listing }) {
           {getListingTitle(listing)}
         </AppText>
         <View style={styles.detailRow}>
-          <AppText variant="bodySmall" color={colors.textSecondary} style={styles.detail}>
-            {externalId ? `${priceText} · ${externalId}` : priceText}
+          <AppText
+            variant="bodySmall"
+            color={isComplete ? colors.textSecondary : colors.warning}
+            style={styles.detail}
+          >
+            {externalId ? `${detail} · ${externalId}` : detail}
           </AppText>
           <Badge {...LISTING_STATUSES[status]} />
         </View>

@@ -19,7 +19,7 @@ export function MyListingsEmptyState({ q, status, onClearFilter }) {
       title={q ? `No ${noun} match` : `No ${noun}`}
       message={
         q
-          ? "Try part of a title, an address, a city or a unit code."
+          ? "Try a title, address, city or unit code."
           : "Your listings appear here when they have this status."
       }
       actionLabel="Show all listings"

@@ -1,12 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "../../theme/theme";
-import {
-  LISTING_STATUSES,
-  describeMissingFields,
-  isListingComplete,
-} from "../../utils/ownListings";
-import { AppText } from "../shared/AppText";
+import { LISTING_STATUSES } from "../../utils/ownListings";
 import { Card } from "../shared/Card";
 import { Icon } from "../shared/Icon";
 import { MyListingSummary } from "./MyListingSummary";
@@ -29,11 +24,6 @@ export const SelectableListingCard = memo(function SelectableListingCard({
       </View>
       <View style={styles.content}>
         <MyListingSummary listing={listing} />
-        {!isListingComplete(listing) && (
-          <AppText variant="caption" color={colors.warning}>
-            {describeMissingFields(listing)}
-          </AppText>
-        )}
       </View>
     </Card>
   );
@@ -52,5 +42,5 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
   },
   checkedCheckbox: { borderColor: colors.primary, backgroundColor: colors.primary },
-  content: { flex: 1, gap: spacing.xs },
+  content: { flex: 1 },
 });

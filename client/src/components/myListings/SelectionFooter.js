@@ -55,18 +55,21 @@ export function SelectionFooter({ listings, onFinish }) {
       <ErrorNotice error={submission.error} onRetry={submitListings} />
       <ButtonRow grow="last">
         <Button
+          compact
           variant="secondary"
           label="Archive"
           disabled={!isOnline || archivableIds.length === 0}
           onPress={() => setIsArchiving(true)}
         />
         <Button
+          compact
           variant="secondary"
           label="Photos"
           disabled={!isOnline || listings.length === 0}
           onPress={openPhotos}
         />
         <Button
+          compact
           label={
             submittableIds.length > 0 ? `Submit ${formatNumber(submittableIds.length)}` : "Submit"
           }
