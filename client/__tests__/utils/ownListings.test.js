@@ -1,0 +1,13 @@
+import { describeMissingFields } from "../../src/utils/ownListings";
+
+test.each([
+  ["Needs photos", { photos: "required" }],
+  ["Needs a longer title and price", { price: "required", title: "too_short" }],
+  ["Needs size, price and photos", { sizeSqm: "required", price: "required", photos: "required" }],
+  [
+    "Needs type, title and 2 more",
+    { type: "required", title: "required", price: "required", photos: "required" },
+  ],
+])("describes missing fields as %s", (expectedText, submitErrors) => {
+  expect(describeMissingFields({ submitErrors })).toBe(expectedText);
+});
