@@ -26,7 +26,7 @@ export function EmptyArea({ search, onSearchChange }) {
       <EmptyState
         icon="briefcase"
         title="No spaces listed yet"
-        message="Spaces appear here as soon as they are verified."
+        message="They appear here once they're verified."
       >
         <ListSpaceButton />
         {alertButton}

@@ -38,7 +38,7 @@ export const ListingCard = memo(function ListingCard({ listing, onOpen, children
             </AppText>
           </View>
         </View>
-        <ListingBadges listing={listing} style={styles.badges} />
+        <ListingBadges listing={listing} isOverPhoto style={styles.badges} />
       </ListingLink>
       <View style={styles.saveButton}>
         <SaveButton listingId={listing.id} variant="floating" />

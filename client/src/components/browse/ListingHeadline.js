@@ -15,5 +15,5 @@ export function ListingHeadline({ listing, titleLineCount, showBasis, priceStyle
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: "column-reverse" },
+  headline: { flexDirection: "column-reverse", gap: 2 },
 });

@@ -1,5 +1,6 @@
+import { StyleSheet } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
-import { colors } from "../../theme/theme";
+import { colors, spacing } from "../../theme/theme";
 import { AppText } from "../shared/AppText";
 import { ListRow } from "../shared/ListRow";
 
@@ -21,7 +22,12 @@ export function SuggestionRow({ title, listingCount, ...rowProps }) {
           {countText}
         </AppText>
       }
+      style={styles.row}
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingRight: spacing.md },
+});

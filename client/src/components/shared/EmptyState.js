@@ -20,6 +20,8 @@ export function EmptyState({
 }) {
   return (
     <ScrollView
+      // Leaves the pull gesture to an enclosing refresh control on iOS.
+      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...scrollViewProps}
@@ -47,7 +49,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.lg,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xxl,
   },
   text: { maxWidth: 320, gap: spacing.sm },
   action: { minWidth: 200 },

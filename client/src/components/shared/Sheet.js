@@ -1,35 +1,64 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useKeyboardHeight } from "../../hooks/useKeyboardHeight";
 import { spacing } from "../../theme/theme";
-import { Footer } from "./Footer";
 import { SheetHeader } from "./SheetHeader";
 import { SheetModal } from "./SheetModal";
+import { StickyFooter } from "./StickyFooter";
 
 /**
- * A bottom sheet as tall as its padded children and `footer` buttons, kept above the keyboard.
+ * A bottom sheet as tall as its padded children and fixed `footer`, kept above the keyboard.
  * Children render in a portal at the app root, outside any context that the screen provides.
  */
-export function Sheet({ visible, onClose, title, footer, contentStyle, children }) {
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) =>
-    visible && keyboard.isVisible ? keyboard.height : 0,
-  );
-
+export function Sheet({ visible, onClose, ...contentProps }) {
   return (
-    <SheetModal visible={visible} onClose={onClose} bottomInset={keyboardHeight}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-        <SheetHeader title={title} onClose={onClose} />
-        <View role="dialog" aria-label={title}>
-          <View style={[styles.content, contentStyle]}>{children}</View>
-          {footer ? <Footer>{footer}</Footer> : <View style={{ height: insets.bottom }} />}
-        </View>
-      </BottomSheetScrollView>
+    <SheetModal visible={visible} onClose={onClose}>
+      <SheetContent onClose={onClose} {...contentProps} />
     </SheetModal>
   );
 }
 
+function SheetContent({ title, onClose, footer, contentStyle, children }) {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef(null);
+  // The sheet takes the height of the scroll content, so this spacer makes room below it.
+  const spacerHeight = keyboardHeight + (footer ? footerHeight : insets.bottom);
+
+  // On a short screen the keyboard covers the end of the content, where a sheet has its input.
+  function revealInput() {
+    if (keyboardHeight > 0) scrollViewRef.current?.scrollToEnd();
+  }
+
+  return (
+    <View role="dialog" aria-label={title} style={styles.dialog}>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[0]}
+        onLayout={revealInput}
+      >
+        <SheetHeader title={title} onClose={onClose} />
+        <View style={[styles.content, contentStyle]}>{children}</View>
+        <View style={{ height: spacerHeight }} onLayout={revealInput} />
+      </BottomSheetScrollView>
+      {footer ? (
+        <StickyFooter
+          style={styles.footer}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </StickyFooter>
+      ) : null}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  dialog: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.gutter },
+  footer: { position: "absolute", left: 0, right: 0, bottom: 0 },
 });

@@ -27,7 +27,9 @@ export function SheetModal({ visible, onClose, ...modalProps }) {
     modal.present();
     isPresentedRef.current = true;
     const unregisterOpenSheet = registerOpenSheet();
-    const backSubscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress);
+    const backSubscription = BackHandler.addEventListener("hardwareBackPress", () =>
+      handleBackPress(),
+    );
 
     return () => {
       backSubscription.remove();
@@ -54,6 +56,8 @@ export function SheetModal({ visible, onClose, ...modalProps }) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top + spacing.sm}
       handleComponent={null}
       backdropComponent={SheetBackdrop}

@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SnackbarContext } from "../../context/SnackbarContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useKeyboardHeight } from "../../hooks/useKeyboardHeight";
 import { colors, radius, shadows, sizes, spacing } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { TextButton } from "./TextButton";
@@ -36,7 +36,7 @@ export function SnackbarProvider({ children }) {
 
 function Snackbar({ message, actionLabel, onAction, onDismiss }) {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   useAnnouncement(message);
 
