@@ -50,14 +50,14 @@ function useViewingMutation(mutationFn, { successMessage, showsErrorInline = fal
   return mutation;
 }
 
-export function useCreateViewing() {
+export function useCreateViewing(listingId) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: createViewing,
+    mutationFn: (values) => createViewing({ ...values, listingId }),
     onSuccess({ viewing }) {
       const openViewingRequest = { id: viewing.id, status: viewing.status };
       queryClient.setQueryData(
-        ["listing", viewing.listingId],
+        ["listing", listingId],
         (listing) => listing && { ...listing, openViewingRequest },
       );
       storeViewing(queryClient, viewing);

@@ -47,11 +47,18 @@ export function formatShortSlot(instant, timeZone) {
   return `${monthDay}, ${formatInZone(instant, timeZone, "time")}`;
 }
 
-/** "Jan 14, 9:30 AM or Jan 15, 4:00 PM ET" */
+function preventLineBreaks(text) {
+  return text.replaceAll(" ", "\u00a0");
+}
+
+/** One to three slots in at most two short lines: "Jan 14, 9:30 AM ET or Jan 15, 4:00 PM ET". */
 export function formatSlotList(slots, timeZone) {
   if (slots.length === 1) return formatSlot(slots[0], timeZone);
-  const shortSlots = slots.map((slot) => formatShortSlot(slot, timeZone));
-  return `${shortSlots.join(" or ")} ${formatZone(slots[0], timeZone)}`;
+  const [firstText, ...laterTexts] = slots.map(
+    (slot) => `${formatShortSlot(slot, timeZone)} ${formatZone(slot, timeZone)}`,
+  );
+  const laterText = laterTexts.length === 1 ? laterTexts[0] : `${laterTexts.length} later times`;
+  return `${preventLineBreaks(firstText)} or ${preventLineBreaks(laterText)}`;
 }
 
 /** The first 10 AM in `timeZone` after `instant`, where the time picker starts. */

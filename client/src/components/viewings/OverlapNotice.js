@@ -1,4 +1,4 @@
-import { formatSlotList } from "../../utils/slotFormat";
+import { formatSlot } from "../../utils/slotFormat";
 import { OVERLAP_WARNING } from "../../utils/viewingLabels";
 import { Notice } from "../shared/Notice";
 
@@ -6,8 +6,9 @@ export function OverlapNotice({ viewing }) {
   const { overlappingSlots, chosenSlot, listing } = viewing;
   if (overlappingSlots.length === 0) return null;
 
-  const message = chosenSlot
-    ? OVERLAP_WARNING
-    : `${OVERLAP_WARNING}: ${formatSlotList(overlappingSlots, listing.timeZone)}`;
-  return <Notice tone="warning" icon="alert-triangle" message={message} />;
+  const slotTexts = overlappingSlots.map((slot) => formatSlot(slot, listing.timeZone));
+  const textProps = chosenSlot
+    ? { message: OVERLAP_WARNING }
+    : { title: OVERLAP_WARNING, message: slotTexts.join("\n") };
+  return <Notice tone="warning" icon="alert-triangle" {...textProps} />;
 }

@@ -11,9 +11,10 @@ import { ScreenHeader } from "../../shared/ScreenHeader";
 import { ViewingRequestForm } from "./ViewingRequestForm";
 
 export function ViewingRequestFormScreen({ navigation, route }) {
-  const listingQuery = useListing(route.params.listingId);
+  const { listingId } = route.params;
+  const listingQuery = useListing(listingId);
   const screeningQuery = useScreeningProfile();
-  const creation = useCreateViewing();
+  const creation = useCreateViewing(listingId);
   const listing = listingQuery.data;
   // A guest who signed in on the way here may turn out to have an open request. One that this
   // form is sending does not count.
