@@ -23,7 +23,7 @@ export function useCompleteSignIn() {
     await startSession({ token, profile });
     finishSignIn();
     if (!profile.emailConfirmed) {
-      showSnackbar(`Confirm your email with the code we sent to ${profile.email}.`, {
+      showSnackbar("Check your inbox to confirm your email.", {
         actionLabel: "Enter code",
         onAction: () => navigation.navigate("ConfirmEmail"),
       });

@@ -4,6 +4,7 @@ const { parseEmail } = require("../../domain/accountFields");
 const { redeemCode } = require("../auth/oneTimeCodes");
 const { revokeTokens } = require("../auth/tokens");
 const { eraseListings } = require("../listings/listingErasure");
+const { WITHDRAWAL_REASON } = require("../listings/listingLifecycle");
 const { deleteUnreferencedPhotoFiles } = require("../photos/photoFiles");
 const { eraseSafetyData } = require("../safety/safetyErasure");
 const { eraseSavedData } = require("../saved/savedErasure");
@@ -33,7 +34,7 @@ async function eraseIdentity(context, profile, transaction) {
 
 async function cancelViewings(context, userId, transaction) {
   const cancellations = [
-    { where: { providerId: userId }, reason: "Listing withdrawn" },
+    { where: { providerId: userId }, reason: WITHDRAWAL_REASON },
     { where: { seekerId: userId }, reason: "Account deleted" },
   ];
   for (const cancellation of cancellations) {

@@ -12,16 +12,20 @@ async function signUpMember(server, overrides = {}) {
   return { ...response.body.profile, token: response.body.token, password: input.password };
 }
 
+function extractCode(mail) {
+  return mail.text.match(/\b\d{6}\b/)[0];
+}
+
 /** Delivers the queued mail, and returns the one-time code of the last mail. */
 async function readLatestCode(server) {
   const mails = await server.deliverMail();
-  return mails.at(-1).text.match(/\b\d{6}\b/)[0];
+  return extractCode(mails.at(-1));
 }
 
 /** Requests a one-time code for `email`, and returns it. */
 async function requestCode(server, email) {
   await server.requestAsGuest().post("/auth/code/request").send({ email }).expect(204);
-  return readLatestCode(server);
+  return extractCode(server.smtp.mails.at(-1));
 }
 
 /** Returns a well-formed code that differs from `code`. */

@@ -36,7 +36,7 @@ export function HelpScreen() {
           <LinkRow
             icon="map-pin"
             title="Places and postal codes"
-            subtitle="GeoNames, under the CC BY 4.0 license"
+            subtitle="GeoNames, licensed CC BY 4.0"
             url="https://www.geonames.org/"
           />
           <LinkRow

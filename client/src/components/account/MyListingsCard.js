@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { useSocketEvent } from "../../context/SocketContext";
 import { useMyListingCounts } from "../../hooks/useMyListings";
 import { colors, radius, spacing } from "../../theme/theme";
 import { describeListingCounts } from "../../utils/describeListingCounts";
@@ -10,15 +11,14 @@ import { Touchable } from "../shared/Touchable";
 
 export function MyListingsCard() {
   const navigation = useNavigation();
-  const { data: counts } = useMyListingCounts();
+  const { data: counts, refetch } = useMyListingCounts();
+  useSocketEvent("notification.new", ({ category }) => {
+    if (category === "listings") refetch();
+  });
   const summary = counts ? describeListingCounts(counts) : "The spaces you offer";
 
   return (
-    <Touchable
-      accessibilityLabel="My listings"
-      accessibilityHint={summary}
-      onPress={() => navigation.navigate("MyListings")}
-    >
+    <Touchable onPress={() => navigation.navigate("MyListings")}>
       <BrandGradient style={styles.card}>
         <Icon name="briefcase" size={26} color={colors.textInverse} />
         <View style={styles.text}>

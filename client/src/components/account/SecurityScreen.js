@@ -46,13 +46,13 @@ export function SecurityScreen({ navigation }) {
           <ListRow
             icon="key"
             title={hasPassword ? "Change password" : "Set a password"}
-            subtitle="You can always sign in with an emailed code, too."
+            subtitle="An emailed code always works, too."
             onPress={() => navigation.navigate("ChangePassword")}
           />
           <ListRow
             icon="smartphone"
             title="Sign out of other devices"
-            subtitle="For a phone that you lost, sold or shared."
+            subtitle="For a lost, sold or shared phone."
             disabled={!isOnline || signOutOthers.isPending}
             onPress={confirmSignOut}
           />

@@ -9,6 +9,7 @@ import { InputFrame } from "../shared/InputFrame";
 import { CODE_RULES } from "./fieldRules";
 
 const CODE_LENGTH = LIMITS.OneTimeCode.maxLength;
+const LIFETIME_HINT = `A code works for ${LIMITS.OneTimeCode.lifetimeMinutes} minutes.`;
 
 /** A form's one-time code. `onComplete` is called when its last digit is typed or pasted. */
 export function CodeField(fieldProps) {
@@ -28,7 +29,7 @@ function CodeInput({ ref, value, error, onChange, onComplete }) {
   }
 
   return (
-    <Field label="Code" error={error}>
+    <Field label="Code" hint={LIFETIME_HINT} error={error}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -47,7 +48,7 @@ function CodeInput({ ref, value, error, onChange, onComplete }) {
         <TextInput
           ref={ref}
           accessibilityLabel="Code"
-          accessibilityHint={error}
+          accessibilityHint={error ?? LIFETIME_HINT}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

@@ -13,7 +13,7 @@ export function ConfirmEmailNotice({ style }) {
       tone="warning"
       icon="mail"
       title="Confirm your email"
-      message="It protects your account, and lets us email you about viewings and messages."
+      message="Protect your account and get updates by email."
       actionLabel="Confirm"
       onAction={() => navigation.navigate("ConfirmEmail")}
       style={style}

@@ -1,5 +1,5 @@
 import { useNavigationState } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWelcomeExit } from "../../hooks/useWelcomeExit";
 import { BAR_FONT_SCALE_LIMIT, colors, radius, spacing } from "../../theme/theme";
@@ -12,9 +12,15 @@ import { Screen } from "../shared/Screen";
 import { TextButton } from "../shared/TextButton";
 import { LegalConsent } from "./LegalConsent";
 
+// The free height above the brand, as a share of what the form does not need. Centering instead
+// would move the inputs whenever an error appears.
+const TOP_MARGIN_SHARE = 0.3;
+const CONTENT_HEIGHT = 600;
+
 /** The brand, the card that holds `children`, and the ways to leave without signing in. */
 export function WelcomeLayout({ children }) {
   const insets = useSafeAreaInsets();
+  const marginTop = Math.max(0, useWindowDimensions().height - CONTENT_HEIGHT) * TOP_MARGIN_SHARE;
   const { continueAsGuest } = useWelcomeExit();
   const isAboveAnotherScreen = useNavigationState((state) => state.routes[0].name !== "Welcome");
 
@@ -22,7 +28,7 @@ export function WelcomeLayout({ children }) {
     <Screen statusBarStyle="light">
       <BrandGradient style={[styles.background, { paddingTop: insets.top }]}>
         <FormScrollView contentStyle={[styles.content, { paddingBottom: insets.bottom }]}>
-          <View style={styles.main}>
+          <View style={[styles.main, { marginTop }]}>
             <View style={styles.brand}>
               <AppText
                 role="heading"
@@ -61,9 +67,9 @@ export function WelcomeLayout({ children }) {
 
 const styles = StyleSheet.create({
   background: { flex: 1 },
-  content: { gap: spacing.sm },
-  main: { flexGrow: 1, justifyContent: "center", gap: spacing.md },
-  brand: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
-  card: { gap: spacing.lg, padding: spacing.xl, borderRadius: radius.sheet },
+  content: { gap: spacing.sm, paddingTop: spacing.xs },
+  main: { flexGrow: 1, gap: spacing.xs },
+  brand: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.lg },
+  card: { gap: spacing.lg, borderRadius: radius.sheet },
   closeButton: { position: "absolute", top: spacing.xs, right: spacing.sm },
 });

@@ -51,7 +51,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     borderRadius: radius.card,
-    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.chart,
+    backgroundColor: colors.primarySurface,
     ...shadows.floating,
   },
   content: {

@@ -1,0 +1,42 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { DeleteAccountScreen } from "../../../src/components/account/DeleteAccountScreen";
+import { createAccountStorage } from "../../../src/services/storage/accountStorage";
+import { NETWORK_FAILURE } from "../../../test/apiStub";
+import { answerDialog, openDialog } from "../../../test/confirmDialog";
+import { renderScreen } from "../../../test/renderScreen";
+
+async function openConfirmation(deleteRoute) {
+  const stubs = await renderScreen(DeleteAccountScreen, {
+    api: { "DELETE /account": deleteRoute },
+  });
+  await openDialog("Delete my account");
+  return stubs;
+}
+
+test("deletes nothing when the user keeps the account", async () => {
+  const deleteRoute = jest.fn();
+  await openConfirmation(deleteRoute);
+
+  await answerDialog("Keep account");
+
+  expect(deleteRoute).not.toHaveBeenCalled();
+});
+
+test("removes the account's data from the phone", async () => {
+  const { profile } = await openConfirmation(jest.fn());
+  const storage = createAccountStorage(profile.id);
+  await storage.writeItem("draft", { title: "Corner loft" });
+
+  await answerDialog("Delete");
+
+  await waitFor(async () => expect(await storage.readItem("draft")).toBeNull());
+});
+
+test("stays signed in and offers Retry when the deletion fails", async () => {
+  const { device } = await openConfirmation(NETWORK_FAILURE);
+
+  await answerDialog("Delete");
+
+  await screen.findByRole("button", { name: "Retry" });
+  expect(await device.readToken()).not.toBeNull();
+});

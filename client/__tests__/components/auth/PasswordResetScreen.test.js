@@ -1,0 +1,42 @@
+import { screen } from "@testing-library/react-native";
+import { buildErrorResponse } from "../../../test/apiStub";
+import { buildSession } from "../../../test/factories/accounts";
+import { fillInputs } from "../../../test/formInputs";
+import { pressControl } from "../../../test/interactions";
+import { renderWelcome } from "../../../test/renderWelcome";
+
+async function submitReset(resetRoute) {
+  await renderWelcome({
+    api: { "POST /auth/code/request": null, "POST /auth/password/reset": resetRoute },
+  });
+  await fillInputs({ Email: "maya@example.com" });
+  await pressControl("Forgot password?");
+  await fillInputs({ Code: "123456", "New password": "a new password" });
+  await pressControl("Save password");
+}
+
+test("signs in with the code and the new password", async () => {
+  const resetRoute = jest.fn(() => buildSession());
+
+  await submitReset(resetRoute);
+
+  await screen.findByText("Tabs screen");
+  expect(resetRoute.mock.calls[0][0].body).toEqual({
+    email: "maya@example.com",
+    code: "123456",
+    password: "a new password",
+  });
+});
+
+test("keeps the new password when the code has expired", async () => {
+  await submitReset(buildErrorResponse(400, "validation_failed", { code: "code_expired" }));
+
+  await screen.findByText(/That code has expired/);
+  expect(screen.getByLabelText("New password")).toHaveDisplayValue("a new password");
+});
+
+test("explains what was erased when the address was unconfirmed", async () => {
+  await submitReset(buildSession({ credentialsRevoked: true }));
+
+  expect(await screen.findByText(/erased any screening profile/)).toBeOnTheScreen();
+});
