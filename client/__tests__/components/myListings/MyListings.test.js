@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { NETWORK_FAILURE } from "../../../test/apiStub";
 import { buildOwnListing } from "../../../test/factories/ownListings";
-import { pressButton } from "../../../test/interactions";
+import { pressButton, pressControl } from "../../../test/interactions";
 import { renderMyListings } from "../../../test/renderMyListings";
 
 jest.useFakeTimers();
@@ -47,7 +47,7 @@ test("shows a verified listing's saves, chats and requests", async () => {
 test("filters by status", async () => {
   const { api } = await renderMyListings([buildOwnListing({ status: "draft" })]);
 
-  await fireEventAsync.press(await screen.findByRole("radio", { name: "Draft 1" }));
+  await pressControl("Draft 1", "radio");
 
   await waitForListQuery(api, { status: "draft" });
 });
@@ -134,9 +134,7 @@ describe("archiving", () => {
   test("offers to cancel accepted viewings too", async () => {
     const archiveListings = await openArchiveDialog();
 
-    await fireEventAsync.press(
-      await screen.findByRole("switch", { name: /^Also cancel 1 accepted/ }),
-    );
+    await pressControl(/^Also cancel 1 accepted/, "switch");
     await pressButton("Archive listing");
     await screen.findByText("1 listing archived");
 

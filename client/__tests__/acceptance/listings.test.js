@@ -1,0 +1,98 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { createVerifiedListing } from "../../../e2e/support/listings";
+import { launchApp, setUpBackend } from "../../test/acceptance";
+import { buildLocalFile } from "../../test/factories/files";
+import { pressButton, pressControl } from "../../test/interactions";
+import { fillField } from "../../test/renderListingEditor";
+
+const backend = setUpBackend();
+
+const DESCRIPTION = "A lockable office with a window, next to the shared kitchen.";
+
+const pickPhotos = async () => [buildLocalFile()];
+
+async function openMyListings() {
+  await pressControl(/^Account/, "tab");
+  await pressButton("My listings");
+}
+
+async function returnToBrowse() {
+  await pressButton("Back");
+  await pressControl("Browse", "tab");
+}
+
+async function fillEditor() {
+  await pressControl("Private office", "radio");
+  await fillField("Title", "Office with a window");
+  await fillField("Description", DESCRIPTION);
+  await fillField("Size", "18");
+  await fillField("Capacity", "3");
+  await pressButton("Next");
+
+  await fillField("Street address", "24 W 21st St");
+  await fillField("ZIP code", "10010");
+  await screen.findByTestId("pin-map");
+  await pressButton("Next");
+
+  await fillField("Price", "2,400");
+  await pressButton("Next");
+
+  await pressButton("Choose from library");
+  await screen.findByRole("button", { name: "Photo 1, cover" });
+  await pressButton("Review listing");
+}
+
+test("check 2: a submitted listing is pending in My listings and absent from Browse", async () => {
+  await launchApp(backend, { user: await backend.signUp(), pickPhotos });
+  await openMyListings();
+  await pressButton("New listing");
+
+  await fillEditor();
+  await pressButton("Submit for review");
+
+  expect(await screen.findByText("Pending")).toBeOnTheScreen();
+  expect(screen.getByText("Office with a window")).toBeOnTheScreen();
+  await returnToBrowse();
+  expect(await screen.findByText("No spaces listed yet")).toBeOnTheScreen();
+});
+
+test("check 4: a price edit returns a verified listing to pending, out of Browse", async () => {
+  const provider = await backend.signUp();
+  const moderator = await backend.signUpModerator();
+  const { title } = await createVerifiedListing({ provider, moderator });
+  await launchApp(backend, { user: provider });
+  await screen.findByText(title);
+  await openMyListings();
+
+  await fireEventAsync.press(await screen.findByText(title));
+  await pressButton(/^Price and amenities/);
+  await fillField("Price", "4900");
+  await pressButton("Save");
+  await pressButton("Save and send to review");
+
+  expect(await screen.findByText("Pending")).toBeOnTheScreen();
+  await returnToBrowse();
+  expect(await screen.findByText("No spaces listed yet")).toBeOnTheScreen();
+});
+
+test("60 drafts get the same photo and are submitted in six taps beside the picker", async () => {
+  const provider = await backend.signUp();
+  const unit = { type: "private_office", description: DESCRIPTION, address: "24 W 21st St" };
+  const terms = { postalCode: "10010", price: 2400, sizeSqm: 18, capacity: 3 };
+  for (let unitNumber = 1; unitNumber <= 60; unitNumber += 1) {
+    await provider.api.post("/listings", { ...unit, ...terms, title: `Office ${unitNumber}` });
+  }
+  await launchApp(backend, { user: provider, pickPhotos });
+  await openMyListings();
+
+  await pressButton("Select");
+  await pressButton("Select all");
+  await screen.findByText("60 selected");
+  await pressButton("Photos");
+  await pressButton("Choose from library");
+  await screen.findByRole("button", { name: "Photo 1, cover" });
+  await pressButton("Apply to 60 listings");
+  await pressButton("Submit 60");
+
+  expect(await screen.findByText("Pending 60")).toBeOnTheScreen();
+});
