@@ -29,14 +29,10 @@ export const ConversationRow = memo(function ConversationRow({ row, today, onOpe
   const { target, threadPreview, unreadCount, unsentStatus } = row;
   const labels = buildLabels(row, today);
   const isUnread = unreadCount > 0;
-  const unreadLabel = isUnread && `${unreadCount} unread`;
 
   return (
     <Touchable
-      accessibilityLabel={joinParts(
-        [labels.name, unreadLabel, labels.listing, labels.preview, labels.time],
-        ", ",
-      )}
+      accessibilityHint={isUnread ? `${unreadCount} unread` : undefined}
       onPress={() => onOpen(target, threadPreview)}
       style={styles.row}
     >

@@ -1,4 +1,4 @@
-import { ChatEventListener } from "../../components/chat/ChatEventListener";
+import { ChatOverlay } from "../../components/chat/ChatOverlay";
 import { ChatThreadScreen } from "../../components/chat/ChatThreadScreen";
 import { InboxScreen } from "../../components/chat/InboxScreen";
 import { useUnreadConversationCount } from "../../hooks/useConversations";
@@ -20,5 +20,5 @@ export const chatFeature = {
       getId: ({ params }) => params.conversationId ?? params.listingId ?? params.viewingRequestId,
     },
   ],
-  Overlay: ChatEventListener,
+  Overlay: ChatOverlay,
 };

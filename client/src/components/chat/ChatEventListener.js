@@ -1,6 +1,0 @@
-import { useChatEvents } from "../../hooks/useChatEvents";
-
-export function ChatEventListener() {
-  useChatEvents();
-  return null;
-}
