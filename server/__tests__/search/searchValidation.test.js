@@ -13,6 +13,8 @@ describe.each(["/listings", "/listings/map", "/listings/summary"])("GET %s", (pa
   test.each([
     ["priceMin", { priceMin: 500, priceMax: 100 }],
     ["priceMax", { priceMax: "1e400" }],
+    ["centerLat", { ...CENTER, centerLat: "Infinity" }],
+    ["bounds", { bounds: ["-Infinity", 40, -73, 41] }],
     ["sizeMin", { sizeMin: 50, sizeMax: 10 }],
     ["capacityMin", { capacityMin: 2.5 }],
     ["radiusKm", { ...CENTER, radiusKm: 0.5 }],
@@ -42,6 +44,7 @@ test.each([
   ["an unknown sort", { sort: "rating" }, "sort"],
   ["the distance sort without a center", { sort: "distance" }, "sort"],
   ["a malformed cursor", { cursor: "abc" }, "cursor"],
+  ["an infinite limit", { limit: "Infinity" }, "limit"],
 ])("rejects %s", async (description, query, fieldName) => {
   const response = await requestSearch(server, query).expect(400);
 
