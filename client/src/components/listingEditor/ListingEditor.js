@@ -87,7 +87,7 @@ export function ListingEditor({ title, initialListing, backup }) {
   return (
     <Screen backgroundColor={colors.card}>
       <EditorHeader title={title} step={form.steps.step} saveAction={hasChanges && saveAction} />
-      <OfflineBanner message="Offline. Your input is kept on this phone." />
+      <OfflineBanner message="Offline. Your changes are kept here." />
       <EditorStep key={form.steps.step} form={form} listing={initialListing} backup={backup} />
       <EditorFooter form={form} finishAction={finishAction} isSaving={isSaving}>
         {!isFieldError && <ErrorNotice error={saveError} onRetry={() => saveListing(lastSave)} />}
