@@ -28,27 +28,28 @@ function getZoneAbbreviation(instant, timeZone) {
  * "ET" for a zone with daylight saving time, and "MST" for one without, such as Phoenix. It is
  * derived from the "short" zone name because Hermes lacks "shortGeneric" on some platforms.
  */
-export function formatZone(instant, timeZone) {
+function formatZone(instant, timeZone) {
   const abbreviation = getZoneAbbreviation(instant, timeZone);
   const midsummer = Date.UTC(new Date(instant).getUTCFullYear(), 6, 1);
   const hasDaylightTime = getZoneAbbreviation(midsummer, timeZone).endsWith("DT");
   return hasDaylightTime ? abbreviation.replace(/[SD]T$/, "T") : abbreviation;
 }
 
+function preventLineBreaks(text) {
+  return text.replaceAll(" ", "\u00a0");
+}
+
 /** "Tue, Jan 12 · 10:00 AM ET", whatever the device's time zone. */
 export function formatSlot(instant, timeZone) {
   const date = formatInZone(instant, timeZone, "date");
-  return `${date} · ${formatInZone(instant, timeZone, "time")} ${formatZone(instant, timeZone)}`;
+  const time = `${formatInZone(instant, timeZone, "time")} ${formatZone(instant, timeZone)}`;
+  return `${date} · ${preventLineBreaks(time)}`;
 }
 
 /** "Jan 12, 10:00 AM", for use where the zone is labelled nearby. */
 export function formatShortSlot(instant, timeZone) {
   const monthDay = formatInZone(instant, timeZone, "monthDay");
   return `${monthDay}, ${formatInZone(instant, timeZone, "time")}`;
-}
-
-function preventLineBreaks(text) {
-  return text.replaceAll(" ", "\u00a0");
 }
 
 /** One to three slots in at most two short lines: "Jan 14, 9:30 AM ET or Jan 15, 4:00 PM ET". */

@@ -4,7 +4,7 @@ import { formatShortSlot } from "../../utils/slotFormat";
 import { Button } from "../shared/Button";
 
 /** Accepts `slot`, which is null once every proposed slot has passed. */
-export function AcceptButton({ viewing, slot }) {
+export function AcceptButton({ viewing, slot, style }) {
   const isOnline = useIsOnline();
   const acceptance = useAcceptViewing(viewing);
   if (!slot) return null;
@@ -15,6 +15,7 @@ export function AcceptButton({ viewing, slot }) {
       busy={acceptance.isPending}
       disabled={!isOnline}
       onPress={() => acceptance.mutate(slot)}
+      style={style}
     />
   );
 }

@@ -95,7 +95,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   facts: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
-  fact: { width: "50%", paddingRight: spacing.sm },
+  // A long value takes a whole line instead of breaking inside its words.
+  fact: { minWidth: "50%", maxWidth: "100%", paddingRight: spacing.sm },
   withheld: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   checkButton: { alignSelf: "flex-start", marginVertical: -spacing.sm },
 });

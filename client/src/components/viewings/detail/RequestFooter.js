@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import { spacing } from "../../../theme/theme";
 import { isViewingOpen } from "../../../utils/viewingTiming";
 import { Button } from "../../shared/Button";
-import { ButtonRow } from "../../shared/ButtonRow";
 import { Footer } from "../../shared/Footer";
 import { AcceptButton } from "../AcceptButton";
 import { CalendarButton } from "../CalendarButton";
@@ -17,10 +18,10 @@ export function RequestFooter({ viewing, selectedSlot }) {
   if (allowedActions.includes("accept")) {
     return (
       <Footer>
-        <ButtonRow grow="last">
-          <DeclineButton viewing={viewing} />
-          <AcceptButton viewing={viewing} slot={selectedSlot} />
-        </ButtonRow>
+        <View style={styles.answers}>
+          <DeclineButton viewing={viewing} style={styles.answer} />
+          <AcceptButton viewing={viewing} slot={selectedSlot} style={styles.answer} />
+        </View>
       </Footer>
     );
   }
@@ -46,3 +47,9 @@ export function RequestFooter({ viewing, selectedSlot }) {
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  // The narrow padding keeps both on one line of a 320-point screen.
+  answer: { flexGrow: 1, paddingHorizontal: spacing.xs },
+});

@@ -13,7 +13,7 @@ export function RequestedListingCard({ listing }) {
     <Card onPress={isAvailable ? openListing : undefined}>
       <ListingRow
         listing={listing}
-        subtitle={`${listing.address}, ${listing.city}`}
+        subtitle={`${listing.address}\n${listing.city}`}
         trailing={isAvailable && <Icon name="chevron-right" color={colors.placeholder} />}
       />
     </Card>

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useDialer } from "../../../hooks/useDialer";
+import { spacing } from "../../../theme/theme";
 import { formatSlot } from "../../../utils/slotFormat";
 import { ActionMenu } from "../../shared/ActionMenu";
-import { ButtonRow } from "../../shared/ButtonRow";
 import { Card } from "../../shared/Card";
 import { IconButton } from "../../shared/IconButton";
 import { ListingRow } from "../../shared/ListingRow";
@@ -54,16 +55,24 @@ export function UpcomingCard({ viewing }) {
         />
       </RequestLink>
       <OverlapNotice viewing={viewing} />
-      <ButtonRow grow="first">
-        <CalendarButton viewing={viewing} variant="secondary" compact />
-        <ViewingChatButton viewing={viewing} label="Chat" icon="message-circle" />
-        <IconButton
-          variant="outlined"
-          icon="more-horizontal"
-          label={`More actions for ${listing.title}`}
-          onPress={() => setIsMenuOpen(true)}
-        />
-      </ButtonRow>
+      <View style={styles.actions}>
+        <CalendarButton viewing={viewing} variant="secondary" compact style={styles.calendar} />
+        <View style={styles.chatAndMenu}>
+          {" "}
+          <ViewingChatButton
+            viewing={viewing}
+            label="Chat"
+            icon="message-circle"
+            style={styles.chat}
+          />
+          <IconButton
+            variant="outlined"
+            icon="more-horizontal"
+            label={`More actions for ${listing.title}`}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        </View>
+      </View>
       <ActionMenu
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
@@ -78,3 +87,11 @@ export function UpcomingCard({ viewing }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  // On one line the calendar button takes the spare width. On two, each line fills the card.
+  calendar: { flexGrow: 100 },
+  chatAndMenu: { flexGrow: 1, flexDirection: "row", gap: spacing.sm },
+  chat: { flexGrow: 1 },
+});

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { useViewingList } from "../../../hooks/useViewings";
+import { spacing } from "../../../theme/theme";
 import { flattenPages } from "../../../utils/pagination";
 import { buildViewingRows } from "../../../utils/viewingSections";
 import { AppText } from "../../shared/AppText";
@@ -19,10 +21,10 @@ const ViewingCard = memo(function ViewingCard({ viewing }) {
   return <PendingCard viewing={viewing} />;
 });
 
-function renderRow({ item }) {
+function renderRow({ item, index }) {
   if (item.kind === "heading") {
     return (
-      <AppText role="heading" variant="subheading">
+      <AppText role="heading" variant="subheading" style={index > 0 && styles.laterHeading}>
         {item.title}
       </AppText>
     );
@@ -73,3 +75,7 @@ function NoViewings({ role }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  laterHeading: { paddingTop: spacing.sm },
+});
