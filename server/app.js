@@ -6,6 +6,7 @@ const { deleteUploads } = require("./middleware/deleteUploads");
 const { enforceContract } = require("./middleware/enforceContract");
 const { handleErrors } = require("./middleware/handleErrors");
 const { logRequests } = require("./middleware/logRequests");
+const { rejectInfiniteNumbers } = require("./middleware/rejectInfiniteNumbers");
 const { rejectUnstorableText } = require("./middleware/rejectUnstorableText");
 const { createRootRouter } = require("./routes/rootRouter");
 
@@ -43,7 +44,7 @@ function createApp(context, { validateResponses = false } = {}) {
   app.use(express.json(), express.urlencoded());
   app.use(deleteUploads(context));
   app.use(enforceContract(context, { validateResponses }));
-  app.use(rejectUnstorableText);
+  app.use(rejectUnstorableText, rejectInfiniteNumbers);
   app.use(createRootRouter(context));
   app.use(handleErrors(context));
   return app;
