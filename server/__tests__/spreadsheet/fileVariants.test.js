@@ -51,6 +51,7 @@ describe.each([
     ["price", "2,400.00 USD"],
     ["price", "2.400,00"],
     ["price", "$2,400/mo"],
+    ["price", "2.40E+03"],
     ["size m2", "1,200 SF"],
     ["size m2", "111,48"],
     ["type", "Private Office"],
@@ -138,6 +139,12 @@ describe.each([
     expect(rows).toMatchObject([
       { rowNumber: 2, action: "error", errors: [{ column, value, code }] },
     ]);
+  });
+
+  test("an unreadable coordinate gets one error", async () => {
+    const [row] = await previewRows(buildUnitRow({ latitude: "north", longitude: -71.05 }));
+
+    expect(row.errors).toMatchObject([{ column: "latitude", code: "not_a_number" }]);
   });
 
   test("does not guess the order of 1/3/2027 beside a day-first date", async () => {

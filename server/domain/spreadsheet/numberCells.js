@@ -18,6 +18,7 @@ const TERM_UNITS = new Map([
   ...["yr", "yrs", "year", "years"].map((label) => [label, 12]),
 ]);
 
+const EXPONENT_PATTERN = /^\d(\.\d+)?E[+-]?\d{1,2}$/i;
 const RANGE_PATTERN = /\d\D*(?:[-–—]|\bto\b)\D*\d/i;
 const QUANTITY_PATTERN = /^([+-]?\d(?:[\d.,'’ ]*\d)?) *([/\p{L}].*)?$/u;
 
@@ -37,7 +38,8 @@ function parseDigits(text, { groupSeparator }) {
 
 /** Splits a cell like "1,200 SF" into its number and the text after it. */
 function splitQuantity(cell, conventions) {
-  if (typeof cell === "number") return { number: cell, suffix: "" };
+  if (typeof cell === "number" || EXPONENT_PATTERN.test(cell))
+    return { number: Number(cell), suffix: "" };
   if (isDate(cell)) throw new CellError("unexpected_date");
   const text = String(cell).normalize("NFKC").trim();
   if (RANGE_PATTERN.test(text)) throw new CellError("range");
@@ -99,7 +101,7 @@ function parsePrice(cell, conventions) {
 /** Coordinates have no grouping, so a comma is a decimal mark. */
 function parseCoordinate(cell) {
   const text = String(cell).replace(/^'/, "").replace("−", "-").replace(",", ".");
-  if (!/^[+-]?\d+(\.\d+)?°?$/.test(text)) throw new CellError("not_a_number");
+  if (!/^[+-]?\d+(\.\d+)?(E[+-]?\d+)?°?$/i.test(text)) throw new CellError("not_a_number");
   return Number.parseFloat(text);
 }
 

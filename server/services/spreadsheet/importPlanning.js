@@ -44,6 +44,13 @@ function isNote({ cells }) {
   return cells.filter((cell) => cell !== "").length === 1;
 }
 
+// An unreadable cell also looks absent to the validation, so each field keeps its first error.
+function collectErrors(row, matchError, plan) {
+  const fieldErrors = Object.entries(plan.fieldErrors).map(([field, code]) => ({ field, code }));
+  const errors = [...row.errors, matchError, ...fieldErrors].filter(Boolean);
+  return errors.filter((error) => errors.find(({ field }) => field === error.field) === error);
+}
+
 async function planRow(context, { providerId, matcher, row }, transaction) {
   const { listing, error } = matcher.matchByIdentifier(row.input);
   const input = restorePinPrecision(row.input, listing);
@@ -53,8 +60,7 @@ async function planRow(context, { providerId, matcher, row }, transaction) {
   const rejectRow = (errors) => ({ ...plannedRow, action: "error", errors });
 
   if (!listing && isNote(row)) return rejectRow([{ field: null, code: "not_a_listing" }]);
-  const fieldErrors = Object.entries(plan.fieldErrors).map(([field, code]) => ({ field, code }));
-  const errors = [...row.errors, ...(error ? [error] : []), ...fieldErrors];
+  const errors = collectErrors(row, error, plan);
   if (errors.length > 0) return rejectRow(errors);
   if (listing) return { ...plannedRow, action: plan.hasChanges ? "update" : "unchanged" };
   if (hasIdentifier(input)) return { ...plannedRow, action: "create" };
