@@ -3,7 +3,7 @@ const { startServer } = require("./server");
 const { startJobs } = require("./services/cron/scheduler");
 
 /**
- * Runs the server and the scheduled jobs until SIGTERM or SIGINT, then shuts down gracefully.
+ * Runs the server and the scheduled jobs until SIGTERM or SIGINT, then drains and exits.
  * @param {import("./context").Context} context
  * @param {import("node:http").RequestListener} app
  */
@@ -16,6 +16,8 @@ async function serveUntilSignal(context, app) {
   context.logger.info({ signal }, "Server is shutting down");
   await Promise.all([server.close(), jobs.stop()]);
   await context.closeDatabase();
+  // During a database outage, pg-listen keeps reconnecting after it is closed.
+  process.exit(0);
 }
 
 module.exports = { serveUntilSignal };

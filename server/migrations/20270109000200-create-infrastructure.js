@@ -10,7 +10,8 @@ module.exports = {
         PRIMARY KEY (user_id, operation, key)
       );
 
-      CREATE TABLE rate_limits (
+      -- Unlogged, so that counting waits for no disk flush. A database crash resets the counts.
+      CREATE UNLOGGED TABLE rate_limits (
         key_hash text PRIMARY KEY,
         hit_count integer NOT NULL,
         expires_at timestamptz NOT NULL
