@@ -134,8 +134,10 @@ class AppPage {
   }
 
   async setPhoneSize({ width, height, insets }) {
-    await this.page.setViewportSize({ width, height });
+    // An open sheet recomputes its position only on a resize, so the insets must apply first.
     await this.#cdpSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await this.waitUntilIdle();
+    await this.page.setViewportSize({ width, height });
   }
 
   close() {

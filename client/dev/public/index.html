@@ -25,6 +25,11 @@
         font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, system-ui, sans-serif;
         text-rendering: geometricPrecision;
       }
+      /* A phone keeps the layout of a covered screen. Without one, FlashList loses its offset. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input:focus,
       textarea:focus {
         outline: none;

@@ -75,7 +75,7 @@ import { createContext, useContext } from "react";
  *
  * @typedef {object} ListingsMapProps
  * @property {Bounds} focusBounds The map moves here whenever the four values change.
- * @property {(Point & {id: string, label: string})[]} pins Must be memoized.
+ * @property {(Point & {id: string, label: string})[]} pins
  * @property {(Point & {listingCount: number, bounds: Bounds})[]} clusters From the server.
  * @property {string | null} selectedPinId
  * @property {Set<string>} viewedPinIds

@@ -4,6 +4,9 @@ import { buildFavourite, buildFavouriteRoutes } from "../../../test/factories/sa
 import { pressButton } from "../../../test/interactions";
 import { renderScreen } from "../../../test/renderScreen";
 
+// Virtualized lists update from timers, which would otherwise fire outside act.
+jest.useFakeTimers();
+
 const buildRoom = (id) => buildFavourite({ listing: { id, title: `Room ${id}` } });
 const getCheckbox = (id) => screen.getByRole("checkbox", { name: new RegExp(`Room ${id}`) });
 

@@ -5,6 +5,9 @@ import { buildProfile } from "../../../test/factories/profiles";
 import { pressButton } from "../../../test/interactions";
 import { renderScreen } from "../../../test/renderScreen";
 
+// Virtualized lists update from timers, which would otherwise fire outside act.
+jest.useFakeTimers();
+
 const THREE_PHOTOS = ["a", "b", "c"].map((id) => buildPhoto(id));
 
 function renderListing(overrides, options) {

@@ -7,6 +7,9 @@ import { pressButton } from "../../../test/interactions";
 import { renderApp } from "../../../test/renderApp";
 import { renderScreen } from "../../../test/renderScreen";
 
+// Virtualized lists update from timers, which would otherwise fire outside act.
+jest.useFakeTimers();
+
 const LISTING_ROUTE = "GET /listings/listing-1";
 const DESCRIPTION = /^A bright fourth-floor corner/;
 

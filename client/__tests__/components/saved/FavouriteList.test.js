@@ -5,6 +5,9 @@ import { buildFavourite, buildFavouriteRoutes } from "../../../test/factories/sa
 import { pressButton } from "../../../test/interactions";
 import { renderScreen } from "../../../test/renderScreen";
 
+// Virtualized lists update from timers, which would otherwise fire outside act.
+jest.useFakeTimers();
+
 function renderSaved(favourites, api) {
   return renderScreen(SavedScreen, { api: { ...buildFavouriteRoutes(favourites), ...api } });
 }

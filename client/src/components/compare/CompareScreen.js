@@ -37,7 +37,7 @@ export function CompareScreen({ navigation, route }) {
     const missingCount = listingIds.length - listings.length;
     return (
       <>
-        <OfflineBanner message="Offline. Reconnect to request a viewing." />
+        <OfflineBanner message="Offline. Reconnect to send requests." />
         {missingCount > 0 && (
           <Banner
             icon="eye-off"

@@ -40,7 +40,7 @@ export function ListingDetailView({ listing, detailsFallback }) {
         />
         <SafetyLinks listing={listing} />
       </ScrollView>
-      <OfflineBanner message="Offline. Reconnect to request a viewing." />
+      <OfflineBanner message="Offline. Reconnect to send requests." />
       <DetailFooter listing={listing} isPartial={Boolean(detailsFallback)} />
     </Screen>
   );

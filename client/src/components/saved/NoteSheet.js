@@ -10,9 +10,9 @@ export function NoteSheet({ visible, favourite, onClose }) {
     <TextEntrySheet
       visible={visible}
       onClose={onClose}
-      title={favourite.listing.title}
+      title="Private note"
       label="Your note"
-      hint="Only you can see it."
+      hint={`Only you can see your note on “${favourite.listing.title}”.`}
       placeholder="What you liked, what to ask"
       multiline
       showCounter

@@ -92,6 +92,19 @@ export function ListingsMap({
     );
   }
 
+  // Without `cluster={false}`, the library would count a server cluster as one listing.
+  function renderServerCluster(cluster) {
+    return (
+      <ClusterMarker
+        key={`${cluster.lat} ${cluster.lng}`}
+        cluster={false}
+        coordinate={toCoordinate(cluster)}
+        listingCount={cluster.listingCount}
+        onPress={() => openCluster(cluster, onClusterZoom)}
+      />
+    );
+  }
+
   if (!isSupported) {
     return null;
   }
@@ -113,9 +126,7 @@ export function ListingsMap({
         onMapLoaded={markLoaded}
       >
         {pins.map(renderPin)}
-        {clusters.map((cluster) =>
-          renderCluster(cluster, () => openCluster(cluster, onClusterZoom)),
-        )}
+        {clusters.map(renderServerCluster)}
         {tileUrl ? <UrlTile urlTemplate={tileUrl} shouldReplaceMapContent /> : null}
       </ClusteredMapView>
     </View>
@@ -123,22 +134,25 @@ export function ListingsMap({
 }
 
 function renderPinCluster(feature) {
-  const cluster = { ...toPoint(feature), listingCount: feature.properties.point_count };
-  return renderCluster(cluster, feature.onPress);
+  return (
+    <ClusterMarker
+      key={feature.id}
+      coordinate={toCoordinate(toPoint(feature))}
+      listingCount={feature.properties.point_count}
+      onPress={feature.onPress}
+    />
+  );
 }
 
-// Without `cluster={false}`, the library would count each of the server's clusters as one listing.
-function renderCluster(cluster, onPress) {
+function ClusterMarker({ coordinate, listingCount, onPress }) {
   return (
     <CustomMarker
-      key={`cluster ${cluster.lat} ${cluster.lng}`}
-      cluster={false}
-      coordinate={toCoordinate(cluster)}
-      contentKey={cluster.listingCount}
-      accessibilityLabel={getClusterLabel(cluster.listingCount)}
+      coordinate={coordinate}
+      contentKey={listingCount}
+      accessibilityLabel={getClusterLabel(listingCount)}
       onPress={onPress}
     >
-      <ClusterBubble listingCount={cluster.listingCount} />
+      <ClusterBubble listingCount={listingCount} />
     </CustomMarker>
   );
 }
