@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { BrowseScreen } from "../src/components/browse/BrowseScreen";
 import { createAccountStorage } from "../src/services/storage/accountStorage";
 import { createSearch } from "../src/utils/searchFilter/searchState";
@@ -32,10 +32,6 @@ export async function renderBrowse({
   });
   await screen.findByText("Floorlark");
   return result;
-}
-
-export async function pressControl(name, role = "button") {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 /** Returns the query parameters of the latest request to a mocked route. */

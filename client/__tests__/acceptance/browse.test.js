@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { createVerifiedListing } from "../../../e2e/support/listings";
 import { launchApp, setUpBackend } from "../../test/acceptance";
-import { pressControl } from "../../test/renderBrowse";
+import { pressControl } from "../../test/interactions";
 
 const backend = setUpBackend();
 
@@ -13,7 +13,8 @@ test("check 5: filtering by pet friendly shows only the pet-friendly listing", a
   await screen.findByText("Suite without pets");
 
   await pressControl("Filters");
-  await pressControl("Pet friendly", "checkbox");
+  await screen.findByText("Show 2 spaces");
+  await userEvent.press(screen.getByRole("checkbox", { name: "Pet friendly" }));
   await pressControl("Show 1 space");
 
   expect(await screen.findByText("1 space")).toBeOnTheScreen();

@@ -1,7 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Button } from "../../src/components/shared/Button";
 import { ScreenHeader } from "../../src/components/shared/ScreenHeader";
 import { useUnsavedChangesPrompt } from "../../src/hooks/useUnsavedChangesPrompt";
+import { pressControl } from "../../test/interactions";
 import { renderScreen } from "../../test/renderScreen";
 
 function DirtyScreen({ navigation }) {
@@ -15,10 +16,6 @@ function DirtyScreen({ navigation }) {
   return <ScreenHeader title="Editor" action={<Button label="Save" onPress={saveAndClose} />} />;
 }
 
-async function pressButtons(...names) {
-  for (const name of names) await fireEventAsync.press(await screen.findByRole("button", { name }));
-}
-
 test.each([
   ["stays on Keep editing", ["Back", "Keep editing"], "Editor"],
   ["leaves on Discard", ["Back", "Discard"], "Previous screen"],
@@ -26,7 +23,7 @@ test.each([
 ])("%s", async (_name, buttonNames, expectedText) => {
   await renderScreen(DirtyScreen);
 
-  await pressButtons(...buttonNames);
+  for (const buttonName of buttonNames) await pressControl(buttonName);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -3,7 +3,10 @@ import { NETWORK_FAILURE } from "../../../test/apiStub";
 import { buildListingCard } from "../../../test/factories/listings";
 import { buildCity } from "../../../test/factories/search";
 import { confirmPicker } from "../../../test/fakeDeviceViews";
-import { getLastQuery, pressControl, renderBrowse } from "../../../test/renderBrowse";
+import { pressControl } from "../../../test/interactions";
+import { getLastQuery, renderBrowse } from "../../../test/renderBrowse";
+
+jest.useFakeTimers();
 
 function buildPage(title, nextCursor = null) {
   return { items: [buildListingCard({ id: title, title })], nextCursor };

@@ -1,7 +1,10 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { buildListingCard } from "../../../test/factories/listings";
 import { buildMapPin, buildSearchSummary } from "../../../test/factories/search";
-import { getLastQuery, pressControl, renderBrowse } from "../../../test/renderBrowse";
+import { pressControl } from "../../../test/interactions";
+import { getLastQuery, renderBrowse } from "../../../test/renderBrowse";
+
+jest.useFakeTimers();
 
 const FILTER = { city: "New York, NY", capacityMin: 8 };
 const VIEWPORT = [-74, 40.72, -73.97, 40.75];

@@ -2,7 +2,10 @@ import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { buildProfile } from "../../../test/factories/profiles";
 import { buildPlace, buildSearchSummary } from "../../../test/factories/search";
 import { confirmPicker } from "../../../test/fakeDeviceViews";
-import { getLastQuery, pressControl, renderBrowse } from "../../../test/renderBrowse";
+import { pressControl } from "../../../test/interactions";
+import { getLastQuery, renderBrowse } from "../../../test/renderBrowse";
+
+jest.useFakeTimers();
 
 async function openFilters(options) {
   const { api } = await renderBrowse(options);

@@ -1,6 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildCity, buildSearchSummary } from "../../../test/factories/search";
-import { getLastQuery, pressControl, renderBrowse } from "../../../test/renderBrowse";
+import { pressControl } from "../../../test/interactions";
+import { getLastQuery, renderBrowse } from "../../../test/renderBrowse";
+
+jest.useFakeTimers();
 
 const FILTER = { city: "Hoboken, NJ", priceMax: 900, amenities: ["pet_friendly"] };
 

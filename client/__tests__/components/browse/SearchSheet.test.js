@@ -1,7 +1,10 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { DeviceError } from "../../../src/services/device/DeviceError";
 import { buildPlace } from "../../../test/factories/search";
-import { getLastQuery, pressControl, renderBrowse } from "../../../test/renderBrowse";
+import { pressControl } from "../../../test/interactions";
+import { getLastQuery, renderBrowse } from "../../../test/renderBrowse";
+
+jest.useFakeTimers();
 
 async function typeSearch(text, places = [buildPlace()]) {
   const { api } = await renderBrowse({ api: { "GET /places": { items: places } } });

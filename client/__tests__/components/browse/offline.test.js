@@ -3,7 +3,10 @@ import { createAccountStorage } from "../../../src/services/storage/accountStora
 import { QUERY_CACHE_KEY } from "../../../src/services/storage/queryPersister";
 import { buildListingCard } from "../../../test/factories/listings";
 import { buildProfile } from "../../../test/factories/profiles";
-import { pressControl, renderBrowse } from "../../../test/renderBrowse";
+import { pressControl } from "../../../test/interactions";
+import { renderBrowse } from "../../../test/renderBrowse";
+
+jest.useFakeTimers();
 
 const CACHED_TITLE = buildListingCard().title;
 const OFFLINE_DEVICE = { isOnline: false };

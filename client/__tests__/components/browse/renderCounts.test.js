@@ -1,7 +1,10 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { buildListingCard } from "../../../test/factories/listings";
 import { buildPlace } from "../../../test/factories/search";
-import { pressControl, renderBrowse } from "../../../test/renderBrowse";
+import { pressControl } from "../../../test/interactions";
+import { renderBrowse } from "../../../test/renderBrowse";
+
+jest.useFakeTimers();
 
 const mockOnCardRender = jest.fn();
 
@@ -33,6 +36,7 @@ async function renderThreeCards() {
     },
   });
   await screen.findByText("third");
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   mockOnCardRender.mockClear();
   return api;
 }

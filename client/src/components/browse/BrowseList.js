@@ -1,6 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { useListingSearch } from "../../hooks/useListingSearch";
 import { sizes, spacing } from "../../theme/theme";
 import { ErrorNotice } from "../shared/ErrorNotice";
@@ -14,6 +15,7 @@ import { ResultsHeader } from "./ResultsHeader";
 /** The results as cards, with the button that switches to the map. */
 export function BrowseList({ search, summaryQuery, onSearchChange, onListingView, onShowMap }) {
   const listingsQuery = useListingSearch(search);
+  const isOnline = useIsOnline();
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const hasResults = listingsQuery.data?.pages[0].items.length > 0;
@@ -26,7 +28,7 @@ export function BrowseList({ search, summaryQuery, onSearchChange, onListingView
 
   const header = (
     <>
-      {listingsQuery.isRefetchError && (
+      {listingsQuery.isRefetchError && isOnline && (
         <ErrorNotice
           error={listingsQuery.error}
           onRetry={refreshResults}

@@ -1,0 +1,70 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { buildErrorResponse } from "../test/apiStub";
+import { buildSession } from "../test/factories/accounts";
+import { buildListing, buildListingCard } from "../test/factories/listings";
+import { fillInputs } from "../test/formInputs";
+import { pressControl } from "../test/interactions";
+import { renderApp } from "../test/renderApp";
+
+jest.useFakeTimers();
+
+const card = buildListingCard();
+const LISTINGS_ROUTE = { "GET /listings": { items: [card], nextCursor: null } };
+const WELCOME_TEXT = "Browse without an account";
+
+test("the first launch opens Welcome", async () => {
+  await renderApp({ isFirstLaunch: true });
+
+  expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
+});
+
+test("a stored session opens Browse", async () => {
+  await renderApp();
+
+  expect(await screen.findByRole("tab", { name: "Browse", selected: true })).toBeOnTheScreen();
+});
+
+test("hides the splash screen once navigation is ready", async () => {
+  const { device } = await renderApp();
+
+  await waitFor(() => expect(device.hideSplashScreen).toHaveBeenCalled());
+});
+
+test("a refused token is dropped and the app returns to Welcome", async () => {
+  const { device } = await renderApp({
+    api: { "GET /listings": buildErrorResponse(401, "unauthenticated") },
+  });
+
+  expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
+  expect(await device.readToken()).toBeNull();
+});
+
+test("a guest's action runs after sign-in, on the screen where it began", async () => {
+  const saveRoute = jest.fn();
+  await renderApp({
+    profile: null,
+    api: {
+      ...LISTINGS_ROUTE,
+      "POST /auth/login": buildSession(),
+      "PUT /favourites/:id": saveRoute,
+    },
+  });
+
+  await pressControl("Save");
+  await fillInputs({ Email: "maya@example.com", Password: "a long password" });
+  await pressControl("Sign in");
+
+  expect(await screen.findByText(card.title)).toBeOnTheScreen();
+  await waitFor(() => expect(saveRoute).toHaveBeenCalledTimes(1));
+});
+
+test("Back from a deep link at launch leads to Browse", async () => {
+  await renderApp({
+    url: `floorlark://listings/${card.id}`,
+    api: { [`GET /listings/${card.id}`]: buildListing() },
+  });
+
+  await pressControl("Back");
+
+  expect(await screen.findByRole("tab", { name: "Browse", selected: true })).toBeOnTheScreen();
+});
