@@ -3,6 +3,8 @@ import { LISTING_TYPE_LABELS } from "./listingLabels";
 // Cents are noise in a derived price of this size or more.
 const ROUNDED_PRICE_THRESHOLD = 50;
 
+const NO_BREAK_SPACE = "\u00a0";
+
 const joinParts = (parts) => parts.filter(Boolean).join(" · ");
 
 /** "Per person", or "Whole space · $520 per person". */
@@ -20,7 +22,8 @@ export function describeSpace(listing, { formatCount, formatSize }) {
     listing.priceBasis === "per_person"
       ? formatCount(listing.capacity, "seat")
       : formatCount(listing.capacity, "person", "people");
-  return joinParts([LISTING_TYPE_LABELS[listing.type], capacity, formatSize(listing.sizeSqm)]);
+  const parts = [LISTING_TYPE_LABELS[listing.type], capacity, formatSize(listing.sizeSqm)];
+  return joinParts(parts.map((part) => part?.replaceAll(" ", NO_BREAK_SPACE)));
 }
 
 /** "Flatiron · New York, NY", preceded by the distance in a radius search. */
