@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { buildAccountReview, buildAccountStanding } from "../../../test/factories/moderation";
 import { pressButton } from "../../../test/interactions";
 import { renderModeratorScreen } from "../../../test/renderModeratorScreen";
@@ -28,7 +28,7 @@ test("an account is restored from the list of suspended accounts", async () => {
     },
   });
   await pressButton(/Daniel Reyes/);
-  await pressButton("Restore account");
+  await userEvent.press(await screen.findByRole("button", { name: "Restore account" }));
 
   await pressButton("Restore");
 

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { BlockedPeopleScreen } from "../../../src/components/safety/BlockedPeopleScreen";
 import { useBlockUser } from "../../../src/components/safety/useBlockUser";
 import { Button } from "../../../src/components/shared/Button";
@@ -16,7 +16,7 @@ function BlockButton() {
 
 async function openBlockDialog(blockRoute) {
   await renderScreen(<BlockButton />, { api: { "PUT /blocked-users/user-1": blockRoute } });
-  await pressButton("Open");
+  await userEvent.press(await screen.findByRole("button", { name: "Open" }));
 }
 
 test("a confirmed block is acknowledged", async () => {
@@ -49,7 +49,7 @@ test("an unblocked person leaves the list", async () => {
   const { api } = await renderScreen(BlockedPeopleScreen, {
     api: { "GET /blocked-users": { items, nextCursor: null }, "DELETE /blocked-users/user-1": {} },
   });
-  await pressButton("Unblock Daniel");
+  await userEvent.press(await screen.findByRole("button", { name: "Unblock Daniel" }));
   api["GET /blocked-users"] = { items: [], nextCursor: null };
 
   await pressButton(/^Unblock$/);
