@@ -77,7 +77,7 @@ const memberOperations = {
   }),
   importListings: () => ({
     query: { dryRun: true },
-    file: { field: "file", name: "units.csv", content: Buffer.from("title\nCorner loft") },
+    file: { field: "file", name: "units.csv", content: Buffer.from("title,price\nLoft,5200") },
   }),
   exportListings: buildEmptyRequest,
   listFavourites: buildEmptyRequest,

@@ -133,6 +133,13 @@ test("a removed photo is shown", async () => {
   expect(screen.getByRole("button", { name: "Removed photo 1" })).toBeOnTheScreen();
 });
 
+test("flags are counted above the title", async () => {
+  const pin = { flagged: true, distanceKm: 303 };
+  await renderReview({ riskIndicators: buildRiskIndicators({ pin }) });
+
+  expect(screen.getByText("1 thing to check")).toBeOnTheScreen();
+});
+
 test("a copied photo leads to the other listing", async () => {
   const otherListing = buildListing({ id: "listing-2", title: "Original listing" });
   const matches = [{ photo: buildPhoto(), otherPhoto: buildPhoto(), otherListing }];

@@ -52,7 +52,7 @@ test("an unblocked person leaves the list", async () => {
   await userEvent.press(await screen.findByRole("button", { name: "Unblock Daniel" }));
   api["GET /blocked-users"] = { items: [], nextCursor: null };
 
-  await pressButton(/^Unblock$/);
+  await userEvent.press(await screen.findByLabelText("Unblock"));
 
   expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
 });

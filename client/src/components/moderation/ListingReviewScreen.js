@@ -1,9 +1,6 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { TAKEDOWN_FORM } from "../../utils/moderation/reasonForms";
-import { ListingContent } from "../listingDetail/ListingContent";
 import { Button } from "../shared/Button";
-import { Card } from "../shared/Card";
 import { Footer } from "../shared/Footer";
 import { Notice } from "../shared/Notice";
 import { ScreenScrollView } from "../shared/ScreenScrollView";
@@ -11,6 +8,7 @@ import { AccountCard } from "./AccountCard";
 import { ChangesCard } from "./ChangesCard";
 import { DecisionFooter } from "./DecisionFooter";
 import { HistoryCard } from "./HistoryCard";
+import { ListingDetailsCard } from "./ListingDetailsCard";
 import { ListingSummary } from "./ListingSummary";
 import { NextItemFooter } from "./NextItemFooter";
 import { ReviewScreen } from "./ReviewScreen";
@@ -72,9 +70,7 @@ function ListingReview({ review }) {
         <ListingSummary review={review} />
         {changes && <ChangesCard listing={listing} changes={changes} />}
         <RiskCard listing={listing} indicators={riskIndicators} />
-        <Card style={styles.contentCard}>
-          <ListingContent listing={{ ...listing, provider: null }} showPhotos={false} />
-        </Card>
+        <ListingDetailsCard listing={listing} />
         <AccountCard account={account} roleLabel="Provider" />
         <HistoryCard history={history} />
         {canVerify && takedownButton}
@@ -96,7 +92,3 @@ function NewRevisionFooter({ onReview }) {
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  contentCard: { padding: 0 },
-});

@@ -8,7 +8,6 @@ import { AppText } from "../shared/AppText";
 import { Avatar } from "../shared/Avatar";
 import { Badge } from "../shared/Badge";
 import { Card } from "../shared/Card";
-import { Icon } from "../shared/Icon";
 import { IconCircle } from "../shared/IconCircle";
 import { ListingPhoto } from "../shared/ListingPhoto";
 import { useReviewNavigation } from "./useReviewNavigation";
@@ -44,7 +43,7 @@ export function QueueCard({ item }) {
         <AppText variant="subheading" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={1}>
+        <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={2}>
           {subtitle}
         </AppText>
         <View style={styles.status}>
@@ -54,7 +53,6 @@ export function QueueCard({ item }) {
           {item.edited && <Badge label="Edited" tone="warning" />}
         </View>
       </View>
-      <Icon name="chevron-right" color={colors.placeholder} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { spacing } from "../../theme/theme";
-import { describeRisks } from "../../utils/moderation/describeRisks";
+import { countFlags, describeRisks } from "../../utils/moderation/describeRisks";
 import { FindingRow } from "./FindingRow";
 import { PhotoMatchList } from "./PhotoMatchList";
 import { RejectionList } from "./RejectionList";
@@ -9,7 +9,6 @@ import { SectionCard } from "./SectionCard";
 
 export function RiskCard({ listing, indicators }) {
   const risks = describeRisks(indicators, listing, useFormatters());
-  const hasFlag = Object.values(indicators).some((indicator) => indicator?.flagged);
   const evidenceByName = {
     photos: <PhotoMatchList matches={indicators.photos.matches} listing={listing} />,
     rejections: (
@@ -18,7 +17,7 @@ export function RiskCard({ listing, indicators }) {
   };
 
   return (
-    <SectionCard title={hasFlag ? "Check these" : "Nothing unusual found"}>
+    <SectionCard title={countFlags(indicators) > 0 ? "Check these" : "Nothing unusual found"}>
       {risks.map(({ name, ...finding }) => (
         <View key={name} style={styles.risk}>
           <FindingRow {...finding} />

@@ -51,6 +51,10 @@ const DESCRIBERS = {
   rejections: describeRejections,
 };
 
+export function countFlags(indicators) {
+  return Object.values(indicators).filter((indicator) => indicator?.flagged).length;
+}
+
 /**
  * Puts a listing's risk indicators into words, flagged ones first.
  *
