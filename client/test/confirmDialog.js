@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 /** Presses a button without awaiting its handler, which resolves only after the dialog's answer. */
 export async function openDialog(name) {
@@ -8,5 +8,5 @@ export async function openDialog(name) {
 /** Presses the dialog's button, even when the screen below has one with the same name. */
 export async function answerDialog(name) {
   const buttons = await screen.findAllByRole("button", { name });
-  await fireEventAsync.press(buttons.at(-1));
+  fireEvent.press(buttons.at(-1));
 }

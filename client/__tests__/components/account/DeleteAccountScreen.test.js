@@ -1,12 +1,12 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { DeleteAccountScreen } from "../../../src/components/account/DeleteAccountScreen";
 import { createAccountStorage } from "../../../src/services/storage/accountStorage";
 import { NETWORK_FAILURE } from "../../../test/apiStub";
 import { answerDialog, openDialog } from "../../../test/confirmDialog";
-import { renderScreen } from "../../../test/renderScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 
 async function openConfirmation(deleteRoute) {
-  const stubs = await renderScreen(DeleteAccountScreen, {
+  const stubs = await renderMemberScreen(DeleteAccountScreen, {
     api: { "DELETE /account": deleteRoute },
   });
   await openDialog("Delete my account");
@@ -19,6 +19,7 @@ test("deletes nothing when the user keeps the account", async () => {
 
   await answerDialog("Keep account");
 
+  await screen.findByRole("button", { name: "Delete my account" });
   expect(deleteRoute).not.toHaveBeenCalled();
 });
 
@@ -29,7 +30,8 @@ test("removes the account's data from the phone", async () => {
 
   await answerDialog("Delete");
 
-  await waitFor(async () => expect(await storage.readItem("draft")).toBeNull());
+  await screen.findByText("Session ended");
+  expect(await storage.readItem("draft")).toBeNull();
 });
 
 test("stays signed in and offers Retry when the deletion fails", async () => {

@@ -1,9 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { SessionMenu } from "../../../src/components/account/SessionMenu";
 import { useUnsentMessages } from "../../../src/context/MessageQueueContext";
 import { NETWORK_FAILURE } from "../../../test/apiStub";
 import { answerDialog, openDialog } from "../../../test/confirmDialog";
-import { renderScreen } from "../../../test/renderScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 
 jest.mock("../../../src/context/MessageQueueContext", () => ({
   ...jest.requireActual("../../../src/context/MessageQueueContext"),
@@ -12,7 +12,9 @@ jest.mock("../../../src/context/MessageQueueContext", () => ({
 
 async function openSignOutDialog({ logoutRoute, unsentMessages = [] }) {
   useUnsentMessages.mockReturnValue(unsentMessages);
-  const stubs = await renderScreen(SessionMenu, { api: { "POST /auth/logout": logoutRoute } });
+  const stubs = await renderMemberScreen(SessionMenu, {
+    api: { "POST /auth/logout": logoutRoute },
+  });
   await openDialog("Sign out");
   return stubs;
 }
@@ -23,7 +25,8 @@ test("revokes the token on the server and removes it from the phone", async () =
 
   await answerDialog("Sign out");
 
-  await waitFor(async () => expect(await device.readToken()).toBeNull());
+  await screen.findByText("Session ended");
+  expect(await device.readToken()).toBeNull();
   expect(logoutRoute).toHaveBeenCalledTimes(1);
 });
 
@@ -32,7 +35,8 @@ test("removes the token from the phone when the server is unreachable", async ()
 
   await answerDialog("Sign out");
 
-  await waitFor(async () => expect(await device.readToken()).toBeNull());
+  await screen.findByText("Session ended");
+  expect(await device.readToken()).toBeNull();
 });
 
 test("stays signed in after Cancel", async () => {
@@ -41,6 +45,7 @@ test("stays signed in after Cancel", async () => {
 
   await answerDialog("Cancel");
 
+  await screen.findByRole("button", { name: "Sign out" });
   expect(logoutRoute).not.toHaveBeenCalled();
 });
 
