@@ -15,8 +15,7 @@ import { createFakeDevice } from "./fakeDevice";
 export function setUpBackend() {
   const backend = {};
   beforeAll(async () => {
-    // Responses and socket events arrive at any time, so their updates cannot be wrapped in act.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    ignoreActWarnings();
     Object.assign(backend, await startBackend());
   });
   afterAll(() => backend.stop?.());
@@ -44,6 +43,15 @@ export async function launchApp(backend, { user, ...deviceOverrides } = {}) {
 export async function restartApp(device) {
   await cleanupAsync();
   await renderAsync(<App device={device} />);
+}
+
+// Real responses and socket events arrive at any time, so their updates cannot be wrapped in act.
+// Clearing IS_REACT_ACT_ENVIRONMENT is not enough: Testing Library sets it around each event.
+function ignoreActWarnings() {
+  const logError = console.error;
+  console.error = (message, ...details) => {
+    if (!String(message).includes("was not wrapped in act")) logError(message, ...details);
+  };
 }
 
 function createConnectedDevice(options) {

@@ -30,6 +30,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* On a phone, a multiline input starts at one line and grows. */
+      textarea {
+        field-sizing: content;
+      }
       input:focus,
       textarea:focus {
         outline: none;
