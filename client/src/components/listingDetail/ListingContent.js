@@ -14,12 +14,12 @@ import { TermsSection } from "./TermsSection";
  * A whole listing, for a parent that scrolls. It omits what a draft lacks. `providerActions` go
  * beside the provider, and `detailsFallback` replaces everything that a search result lacks.
  */
-export function ListingContent({ listing, showPhotos = true, providerActions, detailsFallback }) {
+export function ListingContent({ listing, providerActions, detailsFallback }) {
   const pricedListing = addPriceBasis(listing);
 
   return (
     <View>
-      {showPhotos && <PhotoCarousel photos={listing.photos} />}
+      <PhotoCarousel photos={listing.photos} />
       <View style={styles.body}>
         <ListingHeading listing={listing} />
         <KeyFacts listing={pricedListing} />
