@@ -14,6 +14,12 @@ jest.useFakeTimers();
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
+test("pins the listing above the messages", async () => {
+  await renderThread();
+
+  expect(screen.getByRole("button", { name: /Corner loft/ })).toBeOnTheScreen();
+});
+
 test("copies a message's text after a long press", async () => {
   const { device } = await renderThread({ messages: [buildMessage({ body: "Door code 4411" })] });
 

@@ -48,7 +48,7 @@ function NoChats() {
     <EmptyState
       icon="message-circle"
       title="No chats yet"
-      message="Tap Chat on any space to ask its provider a question."
+      message="Tap Chat on any space to ask a question."
       actionLabel="Browse spaces"
       onAction={() => navigation.navigate("Browse")}
     />

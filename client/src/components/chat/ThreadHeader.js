@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useDialer } from "../../hooks/useDialer";
 import { colors } from "../../theme/theme";
 import { useBlockUser } from "../safety/useBlockUser";
@@ -8,6 +10,15 @@ import { Icon } from "../shared/Icon";
 import { IconButton } from "../shared/IconButton";
 import { ListingRow } from "../shared/ListingRow";
 import { ScreenHeader } from "../shared/ScreenHeader";
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** On a short phone, the pinned listing and the keyboard together leave no room for messages. */
+function useHasRoomForListing() {
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { height } = useWindowDimensions();
+  return !isKeyboardVisible || height > SHORT_WINDOW_HEIGHT;
+}
 
 function useThreadActions({ otherParty, viewingRequest, restriction, blockedByCaller }) {
   const navigation = useNavigation();
@@ -44,6 +55,7 @@ export function ThreadHeader({ thread }) {
   const navigation = useNavigation();
   const dialNumber = useDialer();
   const actions = useThreadActions(thread);
+  const hasRoomForListing = useHasRoomForListing();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { listing, otherParty, phone } = thread;
   const linkProps = listing.availability === "available" && {
@@ -74,7 +86,7 @@ export function ThreadHeader({ thread }) {
           </>
         }
       >
-        <ListingRow listing={listing} {...linkProps} />
+        {hasRoomForListing && <ListingRow listing={listing} {...linkProps} />}
       </ScreenHeader>
       <ActionMenu
         visible={isMenuVisible}

@@ -1,6 +1,6 @@
 import { getErrorMessage } from "../../utils/errorMessages/getErrorMessage";
 
-const LISTING_CLOSED_TEXT = "This space isn't taking new chats right now.";
+const LISTING_CLOSED_TEXT = "This space is closed to new chats.";
 
 // Other features use these codes too, with wording that does not fit a message.
 const TEXT_BY_CODE = {
