@@ -14,9 +14,34 @@ async function findFreePort() {
   return port;
 }
 
+function isHealthy(url) {
+  return fetch(`${url}/health`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+async function waitForStart(child, url) {
+  let errorOutput = "";
+  let hasExited = false;
+  child.stderr.on("data", (chunk) => (errorOutput += chunk));
+  child.on("close", () => (hasExited = true));
+
+  try {
+    await waitUntil(() => {
+      if (hasExited) throw new Error(`Process exited with ${child.exitCode ?? child.signalCode}`);
+      return isHealthy(url);
+    }, START_TIMEOUT_MS);
+  } catch (error) {
+    child.kill("SIGKILL");
+    const message = `${child.spawnargs.join(" ")} failed to start, with stderr:\n${errorOutput}`;
+    throw new Error(message, { cause: error });
+  }
+}
+
 /**
  * Starts a server process on loopback, and waits until it answers GET /health. The process writes
- * its log as in production, and the log is discarded.
+ * its log as in production. Its output is discarded, except for the stderr of a failed start.
  * @param {string} scriptPath
  * @param {Record<string, string>} variables
  */
@@ -25,19 +50,12 @@ async function startServerProcess(scriptPath, variables) {
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [scriptPath], {
     env: { ...process.env, ...variables, NODE_ENV: "production", HOST: "127.0.0.1", PORT: port },
-    stdio: ["ignore", "ignore", "inherit"],
+    stdio: ["ignore", "ignore", "pipe"],
   });
   const exit = once(child, "exit");
   const sendTermination = () => child.kill();
   process.on("exit", sendTermination);
-
-  await waitUntil(() => {
-    if (child.exitCode !== null) throw new Error(`${scriptPath} exited with ${child.exitCode}`);
-    return fetch(`${url}/health`).then(
-      (response) => response.ok,
-      () => false,
-    );
-  }, START_TIMEOUT_MS);
+  await waitForStart(child, url);
 
   return {
     url,
