@@ -5,6 +5,7 @@ const MAX_DIGEST_LISTINGS_PER_SEARCH = 5;
 
 /**
  * @typedef {object} AlertMatch
+ * @property {string} userId
  * @property {string} savedSearchId
  * @property {string} searchName
  * @property {string} listingId
@@ -13,6 +14,7 @@ const MAX_DIGEST_LISTINGS_PER_SEARCH = 5;
  * @property {number} price
  * @property {string} pricePeriod
  * @typedef {{locale: string, currency: string}} Market
+ * @typedef {import("../notifications/notificationMail").NotificationContent} NotificationContent
  */
 
 const groupBySearch = (matches) => [...groupBy(matches, (match) => match.savedSearchId).values()];
@@ -22,7 +24,9 @@ const formatNewCount = (count) => (count === 1 ? "1 new space" : `${count} new s
 const buildHeading = (matches) =>
   `${formatNewCount(matches.length)} for “${matches[0].searchName}”`;
 
-const buildTarget = ([match]) => ({ type: "savedSearch", id: match.savedSearchId });
+function buildRouting([{ userId, savedSearchId }]) {
+  return { userId, category: "savedSearches", target: { type: "savedSearch", id: savedSearchId } };
+}
 
 function describeListing(match, market) {
   const { amount, unit } = formatPrice(match, market);
@@ -32,18 +36,19 @@ function describeListing(match, market) {
 /**
  * @param {AlertMatch[]} matches Newest first.
  * @param {Market} market
- * @returns {{title: string, body: string, target: object}[]} One for each saved search.
+ * @returns {NotificationContent[]} One for each saved search.
  */
 function buildAlertNotifications(matches, market) {
   return groupBySearch(matches).map((searchMatches) => {
     const [newest, ...others] = searchMatches;
     return {
+      ...buildRouting(searchMatches),
       title: buildHeading(searchMatches),
       body:
         others.length > 0
           ? `${newest.title}, and ${others.length} more`
           : describeListing(newest, market),
-      target: buildTarget(searchMatches),
+      mail: false,
     };
   });
 }
@@ -59,18 +64,18 @@ function listDigestLines(matches, market) {
 }
 
 /**
- * @param {AlertMatch[]} matches Newest first.
+ * @param {AlertMatch[]} matches Those of one user, newest first.
  * @param {Market} market
- * @returns {{title: string, body: string, target: object, mail: {paragraphs: string[]}}}
+ * @returns {NotificationContent}
  */
 function buildAlertDigest(matches, market) {
   const groups = groupBySearch(matches);
   const listingCount = new Set(matches.map((match) => match.listingId)).size;
   const [body, ...paragraphs] = groups.flatMap((group) => listDigestLines(group, market));
   return {
+    ...buildRouting(matches),
     title: `${formatNewCount(listingCount)} for your saved ${groups.length === 1 ? "search" : "searches"}`,
     body,
-    target: buildTarget(matches),
     mail: { paragraphs },
   };
 }
