@@ -59,6 +59,15 @@ function getPricePeriod(filter) {
   return filter.pricePeriod ?? "month";
 }
 
+/**
+ * Tells whether no field outside `fields` restricts the matches. A price period alone does not.
+ * @param {SearchFilter} filter
+ * @param {string[]} fields
+ */
+function isRestrictedOnlyBy(filter, fields) {
+  return Object.keys(filter).every((field) => field === "pricePeriod" || fields.includes(field));
+}
+
 const selectFields = (filter, isSelected) =>
   Object.fromEntries(Object.entries(filter).filter(([field]) => isSelected(field)));
 
@@ -72,4 +81,11 @@ function omitArea(filter) {
   return selectFields(filter, (field) => !AREA_FIELDS.includes(field));
 }
 
-module.exports = { parseSearchFilter, hasCenter, getPricePeriod, pickArea, omitArea };
+module.exports = {
+  parseSearchFilter,
+  hasCenter,
+  getPricePeriod,
+  isRestrictedOnlyBy,
+  pickArea,
+  omitArea,
+};

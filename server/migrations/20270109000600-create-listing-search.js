@@ -1,3 +1,5 @@
+const TILE_DEGREES = 0.25;
+
 // An amenity's position is its bit in amenity_mask. A new amenity needs a migration that appends
 // it; a test compares this list with the contract.
 const FUNCTIONS_SQL = `
@@ -18,6 +20,11 @@ const FUNCTIONS_SQL = `
   CREATE FUNCTION to_period_rank(price_period text) RETURNS integer IMMUTABLE PARALLEL SAFE
   RETURN array_position(ARRAY['month', 'day', 'hour'], price_period);
 
+  -- Tiles divide the globe into squares. This gives the west or south edge of a coordinate's tile.
+  CREATE FUNCTION to_tile_edge(degrees double precision) RETURNS double precision
+  IMMUTABLE PARALLEL SAFE
+  RETURN floor(degrees / ${TILE_DEGREES}) * ${TILE_DEGREES};
+
   CREATE FUNCTION to_plain_words(content text) RETURNS text IMMUTABLE PARALLEL SAFE
   RETURN regexp_replace(unaccent(content), '[[:punct:]]', ' ', 'g');
 
@@ -33,7 +40,7 @@ const FUNCTIONS_SQL = `
 `;
 
 // listing_search holds the verified listings only, in types that are fast to compare.
-const TABLES_SQL = `
+const SEARCH_TABLE_SQL = `
   CREATE VIEW listing_search_source AS
   SELECT
     id,
@@ -60,40 +67,61 @@ const TABLES_SQL = `
 
   -- With the default target, the planner takes an absent word for a common one.
   ALTER TABLE listing_search ALTER keywords SET STATISTICS 1000;
-
-  -- A city's count is the sum of its rows.
-  CREATE TABLE city_listing_counts (
-    id integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
-    city text NOT NULL,
-    listing_count integer NOT NULL
-  );
-  CREATE INDEX city_listing_counts_city ON city_listing_counts (city);
 `;
 
-const TRIGGER_SQL = `
-  -- A transaction that finds the city's rows locked adds another. Waiting instead would deadlock
+// listing_totals is a rollup of listing_search. The total of a city or a tile is the sum of its rows.
+const TOTALS_SQL = `
+  CREATE TABLE listing_totals (
+    id integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    city text NOT NULL,
+    west double precision NOT NULL,
+    south double precision NOT NULL,
+    listing_count integer NOT NULL,
+    lat_sum double precision NOT NULL,
+    lng_sum double precision NOT NULL
+  );
+  CREATE INDEX listing_totals_city ON listing_totals (city);
+
+  CREATE VIEW tile_totals AS
+  SELECT sum(listing_count) AS listing_count, sum(lat_sum) AS lat_sum, sum(lng_sum) AS lng_sum,
+    west, south, west + ${TILE_DEGREES} AS east, south + ${TILE_DEGREES} AS north
+  FROM listing_totals
+  GROUP BY west, south
+  HAVING sum(listing_count) > 0;
+
+  -- A transaction that finds the matching rows locked adds another. Waiting instead would deadlock
   -- two transactions that change the same cities in different orders.
-  CREATE PROCEDURE add_to_city_count(target_city text, difference integer) LANGUAGE plpgsql AS $$
+  CREATE PROCEDURE add_to_totals(listing listings, sign integer) LANGUAGE plpgsql AS $$
+  DECLARE
+    tile_west double precision := to_tile_edge(listing.lng);
+    tile_south double precision := to_tile_edge(listing.lat);
   BEGIN
-    UPDATE city_listing_counts SET listing_count = listing_count + difference
+    UPDATE listing_totals SET
+      listing_count = listing_count + sign,
+      lat_sum = lat_sum + sign * listing.lat,
+      lng_sum = lng_sum + sign * listing.lng
     WHERE id = (
-      SELECT id FROM city_listing_counts WHERE city = target_city
+      SELECT id FROM listing_totals
+      WHERE city = listing.city AND west = tile_west AND south = tile_south
       ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED
     );
     IF NOT FOUND THEN
-      INSERT INTO city_listing_counts (city, listing_count) VALUES (target_city, difference);
+      INSERT INTO listing_totals (city, west, south, listing_count, lat_sum, lng_sum)
+      VALUES (listing.city, tile_west, tile_south, sign, sign * listing.lat, sign * listing.lng);
     END IF;
   END $$;
+`;
 
+const TRIGGER_SQL = `
   CREATE FUNCTION update_listing_search() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
     IF OLD.status = 'verified' THEN
       DELETE FROM listing_search WHERE id = OLD.id;
-      CALL add_to_city_count(OLD.city, -1);
+      CALL add_to_totals(OLD, -1);
     END IF;
     IF NEW.status = 'verified' THEN
       INSERT INTO listing_search SELECT * FROM listing_search_source WHERE id = NEW.id;
-      CALL add_to_city_count(NEW.city, 1);
+      CALL add_to_totals(NEW, 1);
     END IF;
     RETURN NULL;
   END $$;
@@ -128,18 +156,27 @@ const INDEXES_SQL = `
   ${Object.entries(KEY_COLUMNS_BY_INDEX).map(buildCoveringIndexSql).join("\n")}
   CREATE INDEX listing_search_keywords ON listing_search USING gin (city, keywords)
     WITH (fastupdate = off);
+  CREATE INDEX listing_search_tile ON listing_search (to_tile_edge(lng), to_tile_edge(lat))
+    INCLUDE (lat, lng);
+
+  -- With listing_search_coordinates, these give the bounds of a city or the country without a scan.
+  CREATE INDEX listing_search_lng ON listing_search (lng);
+  CREATE INDEX listing_search_city_lat ON listing_search (city, lat);
+  CREATE INDEX listing_search_city_lng ON listing_search (city, lng);
 `;
 
 module.exports = {
   up: (queryInterface) =>
-    queryInterface.sequelize.query(FUNCTIONS_SQL + TABLES_SQL + TRIGGER_SQL + INDEXES_SQL),
+    queryInterface.sequelize.query(
+      FUNCTIONS_SQL + SEARCH_TABLE_SQL + TOTALS_SQL + TRIGGER_SQL + INDEXES_SQL,
+    ),
 
   down: (queryInterface) =>
     queryInterface.sequelize.query(`
       DROP TRIGGER update_listing_search ON listings;
-      DROP TABLE listing_search, city_listing_counts;
-      DROP VIEW listing_search_source;
-      DROP ROUTINE update_listing_search, add_to_city_count, to_keyword_query, to_keywords,
-        to_plain_words, to_period_rank, to_amenity_mask;
+      DROP VIEW listing_search_source, tile_totals;
+      DROP TABLE listing_search, listing_totals;
+      DROP ROUTINE update_listing_search, add_to_totals, to_keyword_query, to_keywords,
+        to_plain_words, to_tile_edge, to_period_rank, to_amenity_mask;
     `),
 };

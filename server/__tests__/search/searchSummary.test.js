@@ -19,6 +19,20 @@ test("has the count and the bounds of the matches", async () => {
   });
 });
 
+test("leaves a withdrawn listing out of the count and the bounds", async () => {
+  const [, withdrawnListing] = await createListings(server.context, [
+    { lat: 40.7, lng: -73.9 },
+    { lat: 40.8, lng: -74 },
+  ]);
+
+  await withdrawnListing.update({ status: "archived" });
+
+  expect(await getSummary(server, {})).toMatchObject({
+    listingCount: 1,
+    bounds: [-73.9, 40.7, -73.9, 40.7],
+  });
+});
+
 describe("with no matches", () => {
   test("offers the single filters whose removal gives results, most first", async () => {
     await createListings(server.context, [

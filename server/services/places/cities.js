@@ -6,12 +6,12 @@ const NAME_MATCH_LIMIT = 200;
 const DEFAULT_CITIES_SQL = `
   (SELECT label AS city FROM places WHERE kind = 'city' ORDER BY population DESC, label LIMIT $1)
   UNION ALL
-  (SELECT city FROM city_listing_counts GROUP BY city HAVING sum(listing_count) > 0
+  (SELECT city FROM listing_totals GROUP BY city HAVING sum(listing_count) > 0
    ORDER BY sum(listing_count) DESC, city LIMIT $1)`;
 
 const RANKED_CITIES_SQL = `
   SELECT label AS city, lat, lng,
-    (SELECT coalesce(sum(listing_count), 0) FROM city_listing_counts WHERE city = label)
+    (SELECT coalesce(sum(listing_count), 0) FROM listing_totals WHERE city = label)
       AS "listingCount"
   FROM unnest($1::text[]) WITH ORDINALITY AS candidate (label, position) JOIN places USING (label)
   ORDER BY "listingCount" DESC, position

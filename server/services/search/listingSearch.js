@@ -1,7 +1,7 @@
 const { apiDocument } = require("../../config/contract");
 const { decodeCursor, encodeCursor } = require("../../domain/cursor");
 const { ValidationError } = require("../../domain/errors");
-const { hasCenter, parseSearchFilter } = require("../../domain/searchFilter");
+const { hasCenter, isRestrictedOnlyBy, parseSearchFilter } = require("../../domain/searchFilter");
 const { buildStatement, queryRows } = require("../sqlBindings");
 const { SORTS, buildPageSql } = require("./pageSql");
 
@@ -13,11 +13,7 @@ const RADIUS_STEPS_KM = [0.25, 1, 4, 16];
 // suits only the few shapes for which one index is best in every city and around every center.
 function hasFixedPlan({ filter, sort, rowLimit }) {
   const indexedFields = sort === "distance" ? ["centerLat", "centerLng", "radiusKm"] : ["city"];
-  const { pricePeriod, ...restrictions } = filter;
-  return (
-    rowLimit === DEFAULT_PAGE_SIZE + 1 &&
-    Object.keys(restrictions).every((field) => indexedFields.includes(field))
-  );
+  return rowLimit === DEFAULT_PAGE_SIZE + 1 && isRestrictedOnlyBy(filter, indexedFields);
 }
 
 function findRows(context, page) {

@@ -1,13 +1,26 @@
-const { omitArea, parseSearchFilter, pickArea } = require("../../domain/searchFilter");
+const {
+  isRestrictedOnlyBy,
+  omitArea,
+  parseSearchFilter,
+  pickArea,
+} = require("../../domain/searchFilter");
 const { queryRows } = require("../sqlBindings");
 const { buildAttributeConditions, buildFilterSql, joinConditions } = require("./filterSql");
 const { getPriceHistogram } = require("./priceHistogram");
+
+// Without count(*) in the query, PostgreSQL reads each minimum and maximum from the end of an index.
+function buildCountSql(filter, bind) {
+  if (!isRestrictedOnlyBy(filter, ["city"])) return "count(*)";
+  return `(
+    SELECT coalesce(sum(listing_count), 0) FROM listing_totals
+    WHERE ${buildFilterSql(filter, bind)})`;
+}
 
 async function measureMatches(context, filter) {
   const [{ listingCount, bounds }] = await queryRows(
     context,
     (bind) => `
-      SELECT count(*)::integer AS "listingCount",
+      SELECT ${buildCountSql(filter, bind)}::integer AS "listingCount",
         ARRAY[min(lng), min(lat), max(lng), max(lat)] AS bounds
       FROM listing_search WHERE ${buildFilterSql(filter, bind)}`,
   );
