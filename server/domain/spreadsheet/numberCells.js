@@ -38,8 +38,9 @@ function parseDigits(text, { groupSeparator }) {
 
 /** Splits a cell like "1,200 SF" into its number and the text after it. */
 function splitQuantity(cell, conventions) {
-  if (typeof cell === "number" || EXPONENT_PATTERN.test(cell))
+  if (typeof cell === "number" || EXPONENT_PATTERN.test(cell)) {
     return { number: Number(cell), suffix: "" };
+  }
   if (isDate(cell)) throw new CellError("unexpected_date");
   const text = String(cell).normalize("NFKC").trim();
   if (RANGE_PATTERN.test(text)) throw new CellError("range");

@@ -1,10 +1,10 @@
 const { parseRows } = require("../../domain/spreadsheet/rowParsing");
-const { lockViewerProfile } = require("../account/profileLocks");
 const {
   LISTING_CREATION_LIMIT,
   applyListingEdit,
   insertDraft,
 } = require("../listings/listingWrites");
+const { lockActiveProfile } = require("../profileLocks");
 const { consumeRateLimit } = require("../rateLimits");
 const { planImport } = require("./importPlanning");
 const { readTable } = require("./tableReading");
@@ -40,7 +40,7 @@ async function importListings(context, viewer, { file, dryRun }) {
   const parsedRows = parseRows(table, await getMarket(context));
   return context.sequelize.transaction(async (transaction) => {
     // A retry waits here for the first attempt, and then finds every row unchanged.
-    if (!dryRun) await lockViewerProfile(context, viewer, transaction);
+    if (!dryRun) await lockActiveProfile(context, viewer.id, transaction);
     const rows = await planImport(context, viewer.id, parsedRows, transaction);
     if (!dryRun) await storeRows(context, viewer, rows, transaction);
     return { table, rows };
