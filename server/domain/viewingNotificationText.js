@@ -1,6 +1,18 @@
+const { getFirstName } = require("./names");
 const { formatSlot } = require("./slotFormat");
 const { getOtherRole } = require("./viewingAccess");
-const { getFirstName } = require("./names");
+
+function describeAppointment({ role, otherName, title, time, location }) {
+  const body =
+    role === "seeker"
+      ? `${otherName} will show you ${title} on ${time}.`
+      : `You are showing ${title} to ${otherName} on ${time}.`;
+  return { body, mail: { paragraphs: [location] } };
+}
+
+function describeReminder(values) {
+  return { title: "Your viewing is coming up", ...describeAppointment(values) };
+}
 
 function describeCancellation({ viewing, role, otherName, title, time }) {
   const subject = time ? `viewing of ${title} on ${time}` : `request to view ${title}`;
@@ -30,16 +42,8 @@ const TEXT_BUILDERS = {
     }),
   },
   accepted: {
-    seeker: ({ otherName, title, time, location }) => ({
-      title: "Viewing accepted",
-      body: `${otherName} will show you ${title} on ${time}.`,
-      mail: { paragraphs: [location] },
-    }),
-    provider: ({ otherName, title, time, location }) => ({
-      title: "Viewing confirmed",
-      body: `You are showing ${title} to ${otherName} on ${time}.`,
-      mail: { paragraphs: [location] },
-    }),
+    seeker: (values) => ({ title: "Viewing accepted", ...describeAppointment(values) }),
+    provider: (values) => ({ title: "Viewing confirmed", ...describeAppointment(values) }),
   },
   declined: {
     seeker: ({ viewing, otherName, title }) => ({
@@ -53,6 +57,11 @@ const TEXT_BUILDERS = {
       title: "Request expired",
       body: `${otherName} didn't answer your request to view ${title}. You can propose new times.`,
     }),
+    provider: ({ otherName, title }) => ({
+      title: "Request expired",
+      body: `${otherName}'s request to view ${title} expired without an answer.`,
+      mail: false,
+    }),
   },
   completed: {
     seeker: ({ otherName, title }) => ({
@@ -61,16 +70,14 @@ const TEXT_BUILDERS = {
       mail: false,
     }),
   },
-  reminder: {
-    seeker: ({ otherName, title, time, location }) => ({
-      title: "Your viewing is coming up",
-      body: `${otherName} will show you ${title} on ${time}.`,
-      mail: { paragraphs: [location] },
-    }),
-    provider: ({ otherName, title, time, location }) => ({
-      title: "Your viewing is coming up",
-      body: `You are showing ${title} to ${otherName} on ${time}.`,
-      mail: { paragraphs: [location] },
+  reminder: { seeker: describeReminder, provider: describeReminder },
+  consentChanged: {
+    provider: ({ viewing, otherName, title }) => ({
+      title: viewing.shareScreening ? "Screening shared" : "Screening withheld",
+      body: viewing.shareScreening
+        ? `${otherName} shared their screening profile for ${title}.`
+        : `${otherName} stopped sharing their screening profile for ${title}.`,
+      mail: false,
     }),
   },
   checkRequested: {

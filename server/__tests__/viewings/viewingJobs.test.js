@@ -16,15 +16,31 @@ async function runRepeatedly(job) {
 
 describe("the closure job", () => {
   test.each([
-    { status: "pending", expectedTitle: "Request expired" },
-    { status: "accepted", expectedTitle: "How was your viewing?" },
-  ])("notifies the seeker of a due $status request once", async ({ status, expectedTitle }) => {
-    const { seeker } = await createViewingWithParties(server.context, { status });
+    { role: "seeker", status: "pending", expectedTitle: "Request expired" },
+    { role: "provider", status: "pending", expectedTitle: "Request expired" },
+    { role: "seeker", status: "accepted", expectedTitle: "How was your viewing?" },
+  ])(
+    "notifies the $role of a due $status request once",
+    async ({ role, status, expectedTitle }) => {
+      const parties = await createViewingWithParties(server.context, { status });
+      server.clock.advanceTime(2 * DAY_MS);
+
+      await runRepeatedly(closureJob);
+
+      const { body } = await getNotifications(parties[role]);
+      expect(body.items).toMatchObject([{ title: expectedTitle }]);
+    },
+  );
+
+  test("stores no notification for an account that was deleted after the expiry", async () => {
+    const { seeker } = await createViewingWithParties(server.context);
     server.clock.advanceTime(2 * DAY_MS);
+    await server.requestAs(seeker).delete("/account").expect(204);
 
-    await runRepeatedly(closureJob);
+    await closureJob.run(server.context);
 
-    expect((await getNotifications(seeker)).body.items).toMatchObject([{ title: expectedTitle }]);
+    const { Notification } = server.context.models;
+    expect(await Notification.count({ where: { userId: seeker.id } })).toBe(0);
   });
 
   test("leaves a request that is not due", async () => {

@@ -9,8 +9,14 @@ const { useTestServer } = require("../../test/testServer");
 const { createViewingClient } = require("../../test/viewingClient");
 
 const server = useTestServer();
-const { acceptViewing, cancelViewing, declineViewing, getNotifications, postViewing } =
-  createViewingClient(server);
+const {
+  acceptViewing,
+  cancelViewing,
+  declineViewing,
+  getNotifications,
+  postViewing,
+  updateViewing,
+} = createViewingClient(server);
 
 test("a new request is mailed to the provider, with its times in the listing's zone", async () => {
   const listingOverrides = { city: "Chicago, IL", timeZone: "America/Chicago" };
@@ -79,6 +85,20 @@ test("a cancelled pending request is mailed to the provider, with no calendar fi
   expect(await server.deliverMail()).toMatchObject([
     { to: provider.email, subject: "Request cancelled", attachments: [] },
   ]);
+});
+
+test.each([
+  { from: false, to: true, expectedTitles: ["Screening shared"] },
+  { from: true, to: false, expectedTitles: ["Screening withheld"] },
+  { from: true, to: true, expectedTitles: [] },
+])("setting consent from $from to $to gives the provider $expectedTitles", async (testCase) => {
+  const options = { shareScreening: testCase.from };
+  const { seeker, provider, viewing } = await createViewingWithParties(server.context, options);
+
+  await updateViewing(seeker, viewing, { shareScreening: testCase.to }).expect(200);
+
+  const { body } = await getNotifications(provider);
+  expect(body.items.map(({ title }) => title)).toEqual(testCase.expectedTitles);
 });
 
 test("an accept during an SMTP outage succeeds, and its mail goes out later", async () => {

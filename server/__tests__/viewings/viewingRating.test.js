@@ -1,4 +1,6 @@
+const { notifyMember } = require("../../test/factories/notifications");
 const { createViewing, createViewingWithParties } = require("../../test/factories/viewings");
+const { connectSocket } = require("../../test/socketClient");
 const { useTestServer } = require("../../test/testServer");
 const { createViewingClient } = require("../../test/viewingClient");
 
@@ -55,4 +57,16 @@ test("a provider does not see the rating of one seeker", async () => {
   const { body } = await getViewing(provider, viewing);
 
   expect(body.rating).toBeNull();
+});
+
+test("a rating sends no event to the provider", async () => {
+  const { seeker, provider, viewing } = await createRequest("completed");
+  const socket = await connectSocket(server, provider);
+
+  await rateViewing(seeker, viewing, 2).expect(200);
+
+  // Events arrive in order, so an event of the rating would precede this one.
+  await notifyMember(server.context, provider);
+  await socket.waitForEvent("notification.new");
+  expect(socket.events).toHaveLength(1);
 });

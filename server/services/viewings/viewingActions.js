@@ -1,8 +1,9 @@
 const { ConflictError, ForbiddenError, ValidationError } = require("../../domain/errors");
 const { getViewingRole } = require("../../domain/viewingAccess");
 const { assertViewingStatus, OPEN_VIEWING_STATUSES } = require("../../domain/viewingStatus");
+const { publishEvent } = require("../events");
 const { getViewingDetails } = require("./viewingDetails");
-const { emitViewingEvent, publishViewingUpdate } = require("./viewingEvents");
+const { emitViewingEvent } = require("./viewingEvents");
 const { lockOwnViewing } = require("./viewingLookup");
 const { transitionViewing } = require("./viewingTransition");
 
@@ -40,8 +41,9 @@ function changeConsent(context, viewer, { id, shareScreening }) {
   return modifyOwnViewing(context, viewer, id, async (viewing, transaction) => {
     assertRole(viewing, viewer, "seeker");
     assertViewingStatus(viewing, OPEN_VIEWING_STATUSES, context.clock.now());
+    if (viewing.shareScreening === shareScreening) return;
     await viewing.update({ shareScreening }, { transaction });
-    await publishViewingUpdate(context, viewing, transaction);
+    await emitViewingEvent(context, { viewing, eventName: "consentChanged" }, transaction);
   });
 }
 
@@ -101,7 +103,10 @@ function rateViewing(context, viewer, { id, rating }) {
       { ratingCount: 1, ratingSum: rating },
       { where: { id: viewing.providerId }, transaction },
     );
-    await publishViewingUpdate(context, viewing, transaction);
+    // An event to the provider would identify the seeker who changed the average.
+    const payload = { id: viewing.id, status: viewing.status };
+    const event = { type: "request.updated", userIds: [viewer.id], payload };
+    await publishEvent(context, event, transaction);
   });
 }
 

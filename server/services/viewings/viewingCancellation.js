@@ -1,8 +1,26 @@
 const { Op } = require("sequelize");
 const { OPEN_VIEWING_STATUSES } = require("../../domain/viewingStatus");
+const { lockProfilesShared } = require("../profileLocks");
 const { buildOpenCondition } = require("./openViewings");
 const { buildViewingIncludes } = require("./viewingLookup");
 const { transitionViewing } = require("./viewingTransition");
+
+/** Locks the parties before their requests, for the reason given at `lockViewing`. */
+async function lockViewings(context, where, transaction) {
+  const { ViewingRequest } = context.models;
+  const attributes = ["seekerId", "providerId"];
+  const pairs = await ViewingRequest.findAll({ attributes, where, transaction });
+  const partyIds = pairs.flatMap(({ seekerId, providerId }) => [seekerId, providerId]);
+  await lockProfilesShared(context, [...new Set(partyIds)], transaction);
+
+  return ViewingRequest.findAll({
+    where,
+    include: buildViewingIncludes(),
+    order: ["id"],
+    lock: { level: transaction.LOCK.UPDATE, of: ViewingRequest },
+    transaction,
+  });
+}
 
 /**
  * Cancels requests as the consequence of another change, in that change's transaction.
@@ -17,16 +35,10 @@ const { transitionViewing } = require("./viewingTransition");
  */
 async function cancelOpenViewings(context, cancellation, transaction) {
   const { where, reason, includeAccepted = false, actorId } = cancellation;
-  const { ViewingRequest } = context.models;
   const now = context.clock.now();
   const statuses = includeAccepted ? OPEN_VIEWING_STATUSES : ["pending"];
-  const viewings = await ViewingRequest.findAll({
-    where: { [Op.and]: [where, buildOpenCondition(now, statuses)] },
-    include: buildViewingIncludes(),
-    order: ["id"],
-    lock: { level: transaction.LOCK.UPDATE, of: ViewingRequest },
-    transaction,
-  });
+  const openCondition = { [Op.and]: [where, buildOpenCondition(now, statuses)] };
+  const viewings = await lockViewings(context, openCondition, transaction);
 
   const transition = { to: "cancelled", actor: "system", actorId, cancelReason: reason, now };
   for (const viewing of viewings) {

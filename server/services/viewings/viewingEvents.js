@@ -27,7 +27,7 @@ function needsInvitation({ viewing, eventName, role }) {
 
 async function notifyParty(context, { viewing, eventName, role, actorId }, transaction) {
   const text = describeViewingEvent({ viewing, eventName, role });
-  if (!text) return;
+  if (!text || viewing[role].deletedAt) return;
 
   const content = {
     userId: viewing[role].id,
