@@ -653,6 +653,10 @@ paths:
         - name: status
           in: query
           schema: { $ref: "#/components/schemas/ListingStatus" }
+        - name: hasPhotos
+          in: query
+          description: When true, leaves out the listings that have no photo.
+          schema: { type: boolean }
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
       responses:
@@ -2321,8 +2325,10 @@ components:
     ListingExtent:
       type: array
       description: >-
-        West, south, east and north of the smallest box around some listings. It is a point when
-        they share one coordinate. Sent as the bounds filter, it lists them.
+        West, south, east and north of a box around some listings. Sent as the bounds filter, it
+        lists them. It is the smallest such box, and so a point when they share one coordinate,
+        except that a cluster of a wide, unfiltered map can be rounded outward to a quarter of a
+        degree.
       minItems: 4
       maxItems: 4
       items: { type: number }
@@ -2423,6 +2429,13 @@ components:
           required: [id]
           properties:
             id: { anyOf: [{ $ref: "#/components/schemas/Id" }, { type: "null" }] }
+            submitErrors:
+              type: object
+              description: The field errors that a submit would get after the import.
+              additionalProperties: { type: string }
+            hasDistantPin:
+              type: boolean
+              description: Whether the row puts the pin beyond x-warning-distance-km of its postal code.
         changedFields: { type: array, items: { type: string }, description: For an update }
         leavesBrowse:
           type: boolean
