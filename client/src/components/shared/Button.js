@@ -38,7 +38,8 @@ export function Button({
       style={[styles.button, compact && styles.compact, variantStyle, style]}
       {...touchableProps}
     >
-      <View style={[styles.content, busy && styles.hidden]}>
+      {/* Fabric would flatten this view when `busy` ends, which crashes a closing Android screen. */}
+      <View collapsable={false} style={[styles.content, busy && styles.hidden]}>
         {icon ? <Icon name={icon} size={compact ? 16 : 18} color={foreground} /> : null}
         <AppText
           variant={compact ? "label" : "subheading"}
