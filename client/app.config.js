@@ -31,7 +31,13 @@ module.exports = {
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // The template or a library declares these, and the app uses none of them.
+    blockedPermissions: [
+      "android.permission.READ_CALENDAR",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.VIBRATE",
+      "android.permission.WRITE_CALENDAR",
+    ],
   },
   plugins: [
     [
@@ -54,6 +60,16 @@ module.exports = {
         photosPermission: "Floorlark adds the photos that you choose to your listing.",
         cameraPermission: "Floorlark uses the camera to take photos for your listing.",
         microphonePermission: false,
+      },
+    ],
+    [
+      "expo-calendar",
+      {
+        // Only iOS 16 asks. The other options remove the purpose strings for iOS 17 and later.
+        calendarPermission: "Floorlark adds the viewings that you choose to your calendar.",
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],

@@ -25,6 +25,7 @@ export function createFakeDevice({ isOnline = true, ...overrides } = {}) {
     shareFile: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     copyText: jest.fn(async () => {}),
+    addCalendarEvent: jest.fn(async () => {}),
     openDialer: jest.fn(async () => {}),
     openUrl: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
@@ -56,6 +57,7 @@ function createFakeConnectivity(isInitiallyOnline) {
 
 function createFakeTokenStorage() {
   let storedToken = null;
+  let signedOutTokens = [];
   return {
     readToken: jest.fn(async () => storedToken),
     writeToken: jest.fn(async (token) => {
@@ -63,6 +65,10 @@ function createFakeTokenStorage() {
     }),
     deleteToken: jest.fn(async () => {
       storedToken = null;
+    }),
+    readSignedOutTokens: jest.fn(async () => signedOutTokens),
+    writeSignedOutTokens: jest.fn(async (tokens) => {
+      signedOutTokens = tokens;
     }),
   };
 }

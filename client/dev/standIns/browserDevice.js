@@ -10,6 +10,8 @@ const API_URL_KEY = "preview.apiUrl";
 const TOKEN_KEY = "preview.token";
 const PHOTO_PERMISSION_KEY = "preview.photoPermission";
 
+const SIGNED_OUT_TOKENS_KEY = "preview.signedOutTokens";
+
 /** @returns {import("../../src/context/DeviceContext").Device} */
 export function createBrowserDevice() {
   return {
@@ -23,6 +25,9 @@ export function createBrowserDevice() {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    readSignedOutTokens: async () => JSON.parse(localStorage.getItem(SIGNED_OUT_TOKENS_KEY)) ?? [],
+    writeSignedOutTokens: async (tokens) =>
+      localStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
     getLocationPermission,
     getCurrentLocation,
     pickPhotos,
@@ -34,6 +39,7 @@ export function createBrowserDevice() {
     shareFile: saveFile,
     shareText: ({ message }) => navigator.clipboard.writeText(message),
     copyText: (text) => navigator.clipboard.writeText(text),
+    addCalendarEvent: async ({ title }) => window.alert(`The phone would add "${title}".`),
     openDialer: async (phone) => window.alert(`The phone would dial ${phone}.`),
     openUrl: async (url) => void window.open(url),
     openSettings: async () => window.alert("The phone would open its settings."),

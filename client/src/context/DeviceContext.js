@@ -13,6 +13,8 @@ import { createContext, useContext } from "react";
  * @property {() => Promise<string | null>} readToken
  * @property {(token: string) => Promise<void>} writeToken
  * @property {() => Promise<void>} deleteToken
+ * @property {() => Promise<string[]>} readSignedOutTokens Those not yet revoked on the server.
+ * @property {(tokens: string[]) => Promise<void>} writeSignedOutTokens
  * @property {() => Promise<"granted" | "denied" | "undetermined">} getLocationPermission
  * @property {() => Promise<Point>} getCurrentLocation Prompts for permission when undetermined.
  * @property {(options: {limit: number}) => Promise<LocalFile[]>} pickPhotos Empty if cancelled.
@@ -24,6 +26,7 @@ import { createContext, useContext } from "react";
  * @property {(file: FileContent) => Promise<void>} shareFile
  * @property {(options: {title: string, message: string}) => Promise<void>} shareText
  * @property {(text: string) => Promise<void>} copyText
+ * @property {(event: CalendarEvent) => Promise<void>} addCalendarEvent Opens the system's form.
  * @property {(phone: string) => Promise<void>} openDialer
  * @property {(url: string) => Promise<void>} openUrl
  * @property {() => Promise<void>} openSettings
@@ -40,6 +43,8 @@ import { createContext, useContext } from "react";
  * @typedef {[west: number, south: number, east: number, north: number]} Bounds As in the API.
  * @typedef {{uri: string, name: string, mimeType: string, sizeBytes: number}} LocalFile
  * @typedef {{name: string, mimeType: string, content: string | ArrayBuffer}} FileContent
+ * @typedef {{title: string, startDate: Date, endDate: Date, timeZone: string, location?: string,
+ *   notes?: string}} CalendarEvent
  */
 
 /**

@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 import {
   configureConnectivity,
   subscribeToConnectivity,
@@ -8,9 +9,23 @@ jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 
-test("probes the API on both platforms", () => {
-  configureConnectivity("https://api.example.com");
+const listener = jest.fn();
+let unsubscribe;
 
+beforeEach(() => {
+  AppState.currentState = "active";
+  configureConnectivity("https://api.example.com");
+  unsubscribe = subscribeToConnectivity(listener);
+});
+
+afterEach(() => unsubscribe());
+
+function emitNetworkState(state) {
+  const [handleState] = NetInfo.addEventListener.mock.lastCall;
+  handleState(state);
+}
+
+test("probes the API on both platforms", () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({
       reachabilityUrl: "https://api.example.com/health",
@@ -27,11 +42,33 @@ test.each([
 ])(
   "reports online=$expected when connected=$isConnected and reachable=$isInternetReachable",
   ({ expected, ...state }) => {
-    NetInfo.addEventListener.mockImplementationOnce((notify) => notify(state));
-    const listener = jest.fn();
+    emitNetworkState(state);
 
-    subscribeToConnectivity(listener);
-
-    expect(listener).toHaveBeenCalledWith(expected);
+    expect(listener).toHaveBeenLastCalledWith(expected);
   },
 );
+
+test("reports online when the API answers on a network without internet access", async () => {
+  const [{ reachabilityTest }] = NetInfo.configure.mock.lastCall;
+  emitNetworkState({ isConnected: true, isInternetReachable: false });
+
+  await reachabilityTest({ status: 200 });
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+test("ignores a probe that fails in the background", () => {
+  AppState.currentState = "background";
+
+  emitNetworkState({ isConnected: true, isInternetReachable: false });
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test("reads the state again on return to the foreground", () => {
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  handleAppStateChange("active");
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});

@@ -1,20 +1,36 @@
 import * as Haptics from "expo-haptics";
 import { playHaptic } from "../../../src/services/device/haptics";
+import { describeOnPlatform } from "../../../test/platform";
 
 jest.mock("expo-haptics", () => ({
-  NotificationFeedbackType: { Success: "success", Error: "error" },
+  ...jest.requireActual("expo-haptics"),
   selectionAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
 
-test("plays selection feedback", () => {
-  playHaptic("selection");
+describeOnPlatform("ios", () => {
+  test("plays selection feedback", () => {
+    playHaptic("selection");
 
-  expect(Haptics.selectionAsync).toHaveBeenCalled();
+    expect(Haptics.selectionAsync).toHaveBeenCalled();
+  });
+
+  test.each(["success", "error"])("plays %s feedback", (type) => {
+    playHaptic(type);
+
+    expect(Haptics.notificationAsync).toHaveBeenCalledWith(type);
+  });
 });
 
-test.each(["success", "error"])("plays %s feedback", (type) => {
-  playHaptic(type);
+describeOnPlatform("android", () => {
+  test.each([
+    { type: "selection", expected: "context-click" },
+    { type: "success", expected: "confirm" },
+    { type: "error", expected: "reject" },
+  ])("plays $type feedback as the system's $expected effect", ({ type, expected }) => {
+    playHaptic(type);
 
-  expect(Haptics.notificationAsync).toHaveBeenCalledWith(type);
+    expect(Haptics.performAndroidHapticsAsync).toHaveBeenCalledWith(expected);
+  });
 });

@@ -3,7 +3,7 @@ import { getCurrentLocation, getLocationPermission } from "../../../src/services
 
 jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3 },
-  getForegroundPermissionsAsync: async () => ({ status: "denied" }),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getLastKnownPositionAsync: jest.fn(async () => null),
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 41.9, longitude: -87.6 } })),
@@ -11,9 +11,31 @@ jest.mock("expo-location", () => ({
 
 afterEach(() => jest.useRealTimers());
 
+function setDeniedStatus({ canAskAgain }) {
+  const permission = { status: "denied", granted: false, canAskAgain };
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce(permission);
+}
+
 test("reads the permission without prompting", async () => {
+  setDeniedStatus({ canAskAgain: false });
+
   expect(await getLocationPermission()).toBe("denied");
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("an expired one-time grant is undetermined", async () => {
+  await getCurrentLocation();
+  setDeniedStatus({ canAskAgain: true });
+
+  expect(await getLocationPermission()).toBe("undetermined");
+});
+
+test("a first denial counts although the system would prompt again", async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await expect(getCurrentLocation()).rejects.toThrow();
+  setDeniedStatus({ canAskAgain: true });
+
+  expect(await getLocationPermission()).toBe("denied");
 });
 
 test("returns the current position", async () => {

@@ -64,3 +64,15 @@ test("rejects when camera permission is denied", async () => {
 
   await expect(takePhoto()).rejects.toMatchObject({ code: "camera_permission_denied" });
 });
+
+test("rejects on a device without a camera", async () => {
+  ImagePicker.launchCameraAsync.mockRejectedValueOnce(new Error("Camera not available"));
+
+  await expect(takePhoto()).rejects.toMatchObject({ code: "camera_unavailable" });
+});
+
+test("rejects when a selected photo cannot be loaded", async () => {
+  ImagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error("Failed to read the image"));
+
+  await expect(pickPhotos({ limit: 1 })).rejects.toMatchObject({ code: "photo_unreadable" });
+});

@@ -1,4 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
+
+const listeners = new Set();
 
 /**
  * Makes "online" mean that the API answers. NetInfo otherwise probes a Google URL on iOS and
@@ -9,19 +12,37 @@ import NetInfo from "@react-native-community/netinfo";
 export function configureConnectivity(apiUrl) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
-    // A 503 proves that the network works, and screens report it as a server error instead.
-    reachabilityTest: async () => true,
+    reachabilityTest: handleProbeResponse,
     useNativeReachability: false,
+  });
+  AppState.addEventListener("change", (status) => {
+    if (status === "active") NetInfo.refresh();
   });
 }
 
+// Any response proves that the network works; screens report a 503 as a server error instead.
+async function handleProbeResponse() {
+  // On Android, NetInfo emits the system's "no internet" and omits a probe result that is unchanged.
+  listeners.forEach((listener) => listener(true));
+  return true;
+}
+
 /**
- * @param {(isOnline: boolean) => void} listener Receives the current state, then each change.
+ * @param {(isOnline: boolean) => void} listener Receives the current state, then each change. A
+ *   value can repeat.
  * @returns {() => void} Unsubscribes.
  */
 export function subscribeToConnectivity(listener) {
-  // Both fields are null while unknown, which counts as online so that launch shows no banner.
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+  listeners.add(listener);
+  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // The system blocks a background app's requests, which says nothing about the network.
+    if (AppState.currentState === "background") return;
+    // Both fields are null while unknown, which counts as online so that launch shows no banner.
     listener(isConnected !== false && isInternetReachable !== false);
   });
+
+  return () => {
+    listeners.delete(listener);
+    unsubscribe();
+  };
 }

@@ -4,15 +4,21 @@ import { DeviceError } from "./DeviceError";
 const LAST_POSITION_OPTIONS = { maxAge: 60_000, requiredAccuracy: 100 };
 const POSITION_TIMEOUT_MS = 15_000;
 
+// Android allows another prompt after a first denial, so `canAskAgain` does not record it.
+let isDeniedSinceLaunch = false;
+
 /** @returns {Promise<"granted" | "denied" | "undetermined">} */
 export async function getLocationPermission() {
-  const { status } = await Location.getForegroundPermissionsAsync();
-  return status;
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  if (granted) return "granted";
+  // Not `status`: on Android it is "denied" as soon as an "Only this time" grant expires.
+  return canAskAgain && !isDeniedSinceLaunch ? "undetermined" : "denied";
 }
 
 /** @returns {Promise<{lat: number, lng: number}>} */
 export async function getCurrentLocation() {
   const { granted } = await Location.requestForegroundPermissionsAsync();
+  isDeniedSinceLaunch = !granted;
   if (!granted) {
     throw new DeviceError("location_permission_denied", "Location permission was denied");
   }

@@ -1,5 +1,5 @@
-import * as SplashScreen from "expo-splash-screen";
 import { resolveApiUrl } from "./apiUrl";
+import { addCalendarEvent } from "./calendar";
 import { copyText } from "./clipboard";
 import { configureConnectivity, subscribeToConnectivity } from "./connectivity";
 import { pickDocument } from "./documentPicker";
@@ -14,7 +14,14 @@ import { DatePicker } from "./pickers/DatePicker";
 import { DateTimePicker } from "./pickers/DateTimePicker";
 import { OptionPicker } from "./pickers/OptionPicker";
 import { shareFile, shareText } from "./sharing";
-import { deleteToken, readToken, writeToken } from "./tokenStorage";
+import { hideSplashScreen } from "./splashScreen";
+import {
+  deleteToken,
+  readSignedOutTokens,
+  readToken,
+  writeSignedOutTokens,
+  writeToken,
+} from "./tokenStorage";
 import { createUploadPart } from "./uploadPart";
 
 /** @returns {import("../../context/DeviceContext").Device} */
@@ -25,10 +32,12 @@ export function createNativeDevice() {
     apiUrl,
     createWebSocket: (url, protocols) => new WebSocket(url, protocols),
     subscribeToConnectivity,
-    hideSplashScreen: SplashScreen.hide,
+    hideSplashScreen,
     readToken,
     writeToken,
     deleteToken,
+    readSignedOutTokens,
+    writeSignedOutTokens,
     getLocationPermission,
     getCurrentLocation,
     pickPhotos,
@@ -40,6 +49,7 @@ export function createNativeDevice() {
     shareFile,
     shareText,
     copyText,
+    addCalendarEvent,
     openDialer,
     openUrl,
     openSettings,

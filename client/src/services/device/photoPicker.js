@@ -37,7 +37,11 @@ export async function takePhoto() {
   if (!granted) {
     throw new DeviceError("camera_permission_denied", "Camera permission was denied");
   }
-  return toLocalFiles(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+  try {
+    return toLocalFiles(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+  } catch (cause) {
+    throw new DeviceError("camera_unavailable", "Cannot open the camera", { cause });
+  }
 }
 
 async function openLibrary(options) {
@@ -45,7 +49,13 @@ async function openLibrary(options) {
   if (!granted) {
     throw new DeviceError("photo_permission_denied", "Photo library permission was denied");
   }
-  return toLocalFiles(await ImagePicker.launchImageLibraryAsync({ ...PICKER_OPTIONS, ...options }));
+  try {
+    const result = await ImagePicker.launchImageLibraryAsync({ ...PICKER_OPTIONS, ...options });
+    return toLocalFiles(result);
+  } catch (cause) {
+    // For example, a photo that is stored in the cloud and cannot be downloaded.
+    throw new DeviceError("photo_unreadable", "Cannot read the selected photos", { cause });
+  }
 }
 
 function toLocalFiles({ canceled, assets }) {

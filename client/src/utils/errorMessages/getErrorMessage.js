@@ -9,7 +9,6 @@ import { listingEditorErrorMessages } from "./listingEditor";
 import { listingImportErrorMessages } from "./listingImport";
 import { moderationErrorMessages } from "./moderation";
 import { myListingsErrorMessages } from "./myListings";
-import { notificationsErrorMessages } from "./notifications";
 import { safetyErrorMessages } from "./safety";
 import { savedErrorMessages } from "./saved";
 import { screeningErrorMessages } from "./screening";
@@ -28,7 +27,6 @@ const MESSAGES = {
   ...listingImportErrorMessages,
   ...moderationErrorMessages,
   ...myListingsErrorMessages,
-  ...notificationsErrorMessages,
   ...safetyErrorMessages,
   ...savedErrorMessages,
   ...screeningErrorMessages,

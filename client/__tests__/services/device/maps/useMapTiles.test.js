@@ -22,9 +22,10 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test("reports an error while offline", () => {
-  NetInfo.addEventListener.mockImplementationOnce((notify) => notify({ isConnected: false }));
-
   renderHook(() => useMapTiles(onTileError));
+  const [handleNetworkState] = NetInfo.addEventListener.mock.lastCall;
+
+  handleNetworkState({ isConnected: false });
 
   expect(onTileError).toHaveBeenCalledTimes(1);
 });
