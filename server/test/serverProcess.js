@@ -12,6 +12,7 @@ const { seedDatabase } = require("../dev/seed/seedDatabase");
 const { runCommand } = require("../scripts/command");
 const { migrateDatabase } = require("../scripts/databaseMigration");
 const { startServer } = require("../server");
+const mailDeliveryJob = require("../services/cron/mailDeliveryJob");
 const { startJobs } = require("../services/cron/scheduler");
 const { createCachedEnvironment } = require("./templateCache");
 
@@ -39,7 +40,8 @@ async function serveUntil(termination, variables) {
 
   const server = await startServer(context, createPreviewApp(context));
   config.publicUrl = `http://127.0.0.1:${server.port}`;
-  const jobs = startJobs(context);
+  // The other jobs would send notifications at times that a test does not control.
+  const jobs = startJobs(context, [mailDeliveryJob]);
   process.on("message", async ({ email }) => {
     await context.models.Profile.update({ role: "moderator" }, { where: { email } });
     sendToParent({ type: "moderatorGranted", email });

@@ -18,11 +18,12 @@ function loadJobs() {
 }
 
 /**
- * Schedules every job. A job never overlaps its own previous run in this process.
+ * Schedules jobs. A job never overlaps its own previous run in this process.
  * @param {import("../../context").Context} context
+ * @param {Job[]} [jobs] Defaults to all.
  * @returns {{stop: () => Promise<void>}} `stop` resolves when the runs in progress have ended.
  */
-function startJobs(context) {
+function startJobs(context, jobs = loadJobs()) {
   const abortController = new AbortController();
   const activeRuns = new Map();
 
@@ -35,7 +36,7 @@ function startJobs(context) {
     activeRuns.set(job.name, run);
   }
 
-  const tasks = loadJobs().map((job) =>
+  const tasks = jobs.map((job) =>
     cron.schedule(job.schedule, () => startRun(job), {
       timezone: "UTC",
       suppressMissedWarning: true,
