@@ -270,6 +270,7 @@ paths:
       parameters:
         - name: q
           in: query
+          allowEmptyValue: true
           required: true
           allowReserved: true
           schema: { $ref: "#/components/schemas/PlaceQuery" }
@@ -295,6 +296,7 @@ paths:
       parameters:
         - name: q
           in: query
+          allowEmptyValue: true
           allowReserved: true
           description: Matched like the text of GET /places.
           schema: { $ref: "#/components/schemas/PlaceQuery" }
@@ -403,6 +405,10 @@ paths:
           explode: false
           allowReserved: true
           schema: { $ref: "#/components/schemas/SearchFilter/properties/bounds" }
+        - name: sort
+          in: query
+          description: Ignored, so that a client can send the query of GET /listings unchanged.
+          schema: { $ref: "#/components/schemas/ListingSort" }
       responses:
         "200":
           description: Every match, either as a pin or inside one cluster.
@@ -437,6 +443,10 @@ paths:
         - name: includeHistogram
           in: query
           schema: { type: boolean, default: false }
+        - name: sort
+          in: query
+          description: Ignored, so that a client can send the query of GET /listings unchanged.
+          schema: { $ref: "#/components/schemas/ListingSort" }
       responses:
         "200":
           description: The count, with the price histogram on request.
@@ -648,6 +658,7 @@ paths:
       parameters:
         - name: q
           in: query
+          allowEmptyValue: true
           allowReserved: true
           schema: { $ref: "#/components/schemas/OwnListingSearchText" }
         - name: status
@@ -681,6 +692,7 @@ paths:
       parameters:
         - name: q
           in: query
+          allowEmptyValue: true
           allowReserved: true
           schema: { $ref: "#/components/schemas/OwnListingSearchText" }
       responses:
@@ -699,6 +711,7 @@ paths:
       parameters:
         - name: q
           in: query
+          allowEmptyValue: true
           allowReserved: true
           schema: { $ref: "#/components/schemas/OwnListingSearchText" }
         - name: status
@@ -2745,6 +2758,7 @@ components:
       required: [listing, card, note, priceChange, createdAt]
       additionalProperties: false
       properties:
+        listingId: { $ref: "#/components/schemas/Id" }
         listing: { $ref: "#/components/schemas/ListingReference" }
         card:
           description: Null unless the listing is available.
@@ -2843,6 +2857,7 @@ components:
       additionalProperties: false
       required: [id, status, consentAt, reviewedAt, note, documentType]
       properties:
+        userId: { $ref: "#/components/schemas/Id" }
         id: { $ref: "#/components/schemas/Id" }
         status: { $ref: "#/components/schemas/CheckStatus" }
         consentAt: { $ref: "#/components/schemas/Instant" }
