@@ -1,7 +1,7 @@
 const { Router } = require("express");
 const { limitByIp } = require("../middleware/limitByIp");
 const { serializeSession } = require("../serializers/accountSerializer");
-const { sendCode } = require("../services/auth/codeMail");
+const { sendCode } = require("../services/auth/codeRequests");
 const { signInWithCode } = require("../services/auth/codeSignIn");
 const { IP_RATE_LIMITS } = require("../services/auth/ipRateLimits");
 const { signInWithPassword } = require("../services/auth/passwordSignIn");

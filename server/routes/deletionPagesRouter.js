@@ -1,7 +1,7 @@
 const { Router } = require("express");
 const { limitByIp } = require("../middleware/limitByIp");
 const { deleteAccountWithCode } = require("../services/account/accountDeletion");
-const { sendCode } = require("../services/auth/codeMail");
+const { sendCode } = require("../services/auth/codeRequests");
 const { IP_RATE_LIMITS } = require("../services/auth/ipRateLimits");
 
 const ERROR_MESSAGES = {

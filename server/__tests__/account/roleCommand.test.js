@@ -5,11 +5,23 @@ const { useTestServer } = require("../../test/testServer");
 
 const server = useTestServer();
 
-function runSetRole(...commandArguments) {
-  const scriptPath = require.resolve("../../scripts/setRole");
-  return promisify(execFile)(process.execPath, [scriptPath, ...commandArguments], {
+const SCRIPT_PATH = require.resolve("../../scripts/setRole");
+const SIMULATE_TERMINAL_OPTION = "--import=data:text/javascript,process.stdin.isTTY=true";
+
+function runNode(nodeArguments) {
+  return promisify(execFile)(process.execPath, nodeArguments, {
     env: { ...process.env, DATABASE_URL: server.context.config.databaseUrl },
   });
+}
+
+function runSetRole(role, email) {
+  return runNode([SCRIPT_PATH, role, email]);
+}
+
+function grantAtTerminal(email, answer) {
+  const execution = runNode([SIMULATE_TERMINAL_OPTION, SCRIPT_PATH, "moderator", email]);
+  execution.child.stdin.end(`${answer}\n`);
+  return execution;
 }
 
 test("grants the moderator role to a signed-in member", async () => {
@@ -28,12 +40,33 @@ test("revokes the role from a signed-in moderator", async () => {
   await server.requestAs(moderator).get("/moderation/queue").expect(403);
 });
 
-test("warns when the new moderator's address is not confirmed", async () => {
-  const member = await createMember(server.context, { emailConfirmedAt: null });
+describe("a grant to an unconfirmed address", () => {
+  const createUnconfirmedMember = () => createMember(server.context, { emailConfirmedAt: null });
 
-  const { stderr } = await runSetRole("moderator", member.email);
+  test("is refused by default at a terminal", async () => {
+    const member = await createUnconfirmedMember();
 
-  expect(stderr).toContain("not confirmed");
+    await expect(grantAtTerminal(member.email, "")).rejects.toMatchObject({ code: 1 });
+
+    expect((await member.reload()).role).toBe("member");
+  });
+
+  test("succeeds when the operator confirms it", async () => {
+    const member = await createUnconfirmedMember();
+
+    await grantAtTerminal(member.email, "y");
+
+    expect((await member.reload()).role).toBe("moderator");
+  });
+
+  test("succeeds with a warning in a script", async () => {
+    const member = await createUnconfirmedMember();
+
+    const { stderr } = await runSetRole("moderator", member.email);
+
+    expect(stderr).toContain("not confirmed");
+    expect((await member.reload()).role).toBe("moderator");
+  });
 });
 
 test("fails for an address without an account", async () => {

@@ -53,7 +53,7 @@ test("names the field when the SMTP server rejects the recipient", async () => {
   expect(response.body.fields).toEqual({ email: "undeliverable" });
 });
 
-test("drops a queued confirmation mail whose code it cancels", async () => {
+test("drops a queued confirmation mail, which would cancel the new code", async () => {
   const member = await signUpMember(server);
 
   await postCodeRequest(member.email).expect(204);
@@ -78,4 +78,13 @@ test("refuses an address's 11th code in an hour", async () => {
   await Promise.all(Array.from({ length: 10 }, () => postCodeRequest(EMAIL).expect(204)));
 
   await postCodeRequest(EMAIL).expect(429);
+});
+
+test("does not count requests that failed during an SMTP outage", async () => {
+  server.smtp.isAvailable = false;
+  await Promise.all(Array.from({ length: 10 }, () => postCodeRequest(EMAIL).expect(503)));
+
+  server.smtp.isAvailable = true;
+
+  await postCodeRequest(EMAIL).expect(204);
 });

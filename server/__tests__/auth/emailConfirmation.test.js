@@ -4,7 +4,7 @@ const {
   readLatestCode,
   signUpMember,
 } = require("../../test/factories/accounts");
-const { createMember } = require("../../test/factories/profiles");
+const { createMember, createModerator } = require("../../test/factories/profiles");
 const { useTestServer } = require("../../test/testServer");
 
 const server = useTestServer();
@@ -57,6 +57,14 @@ describe("correcting an address", () => {
     await putEmail(member, "other@example.com").expect(200);
 
     await postConfirmation(member, oldCode).expect(400);
+  });
+
+  test("removes a moderator role that was granted to the old address", async () => {
+    const moderator = await createModerator(server.context, { emailConfirmedAt: null });
+
+    await putEmail(moderator, "other@example.com").expect(200);
+
+    await server.requestAs(moderator).get("/moderation/queue").expect(403);
   });
 
   test("refuses another account's address", async () => {

@@ -1,5 +1,6 @@
 const { postCode, postLogin, requestCode, signUpMember } = require("../../test/factories/accounts");
 const { buildScreeningInput, createCheck } = require("../../test/factories/screening");
+const { createViewing } = require("../../test/factories/viewings");
 const { listStoredFiles } = require("../../test/storedData");
 const { useTestServer } = require("../../test/testServer");
 
@@ -47,6 +48,28 @@ describe("a confirmation by a caller without the account's token", () => {
     await signInWithoutToken(registrant);
 
     await server.requestAs(registrant).get("/account").expect(401);
+  });
+
+  test("erases the phone number", async () => {
+    const registrant = await signUpMember(server);
+    const changes = { phone: "212 555 0199", showPhone: true };
+    await server.requestAs(registrant).patch("/account").send(changes).expect(200);
+
+    const { profile } = await signInWithoutToken(registrant);
+
+    expect(profile).toMatchObject({ phone: null, showPhone: false });
+  });
+
+  test("withdraws the consent to share screening data", async () => {
+    const registrant = await signUpSeeker();
+    const viewing = await createViewing(server.context, {
+      seeker: registrant,
+      shareScreening: true,
+    });
+
+    await signInWithoutToken(registrant);
+
+    expect((await viewing.reload()).shareScreening).toBe(false);
   });
 
   test("erases the screening profile", async () => {

@@ -56,6 +56,16 @@ test("drops a mail whose recipient does not exist", async () => {
   expect(await server.context.models.QueuedMail.count()).toBe(0);
 });
 
+test("delivers a recipient's next mail after one whose content was rejected", async () => {
+  const member = await createMember(server.context);
+  await enqueueMailTo(member, "Rejected as spam");
+  await enqueueMailTo(member, "Invitation");
+  const rejection = Object.assign(new Error("Spam"), { command: "DATA", responseCode: 554 });
+  jest.spyOn(server.context.mailer, "sendMail").mockRejectedValueOnce(rejection);
+
+  expect(await server.deliverMail()).toMatchObject([{ subject: "Invitation" }]);
+});
+
 test("sends no mail for a change that was rolled back", async () => {
   const member = await createMember(server.context);
   const transaction = await server.context.sequelize.transaction();

@@ -1,21 +1,22 @@
 const { randomUUID } = require("node:crypto");
 const { Op } = require("sequelize");
 const { parseEmail } = require("../../domain/accountFields");
+const { deleteMailAndCode } = require("../auth/codeRequests");
 const { redeemCode } = require("../auth/oneTimeCodes");
 const { revokeTokens } = require("../auth/tokens");
 const { eraseListings } = require("../listings/listingErasure");
 const { WITHDRAWAL_REASON } = require("../listings/listingLifecycle");
 const { deleteUnreferencedPhotoFiles } = require("../photos/photoFiles");
+const { lockProfileByEmail, lockViewerProfile, runAccountRestriction } = require("../profileLocks");
 const { eraseSafetyData } = require("../safety/safetyErasure");
 const { eraseSavedData } = require("../saved/savedErasure");
 const { deleteDocumentFiles } = require("../screening/documentFiles");
 const { eraseScreeningData } = require("../screening/screeningErasure");
 const { cancelOpenViewings } = require("../viewings/viewingCancellation");
 const { eraseViewingText } = require("../viewings/viewingErasure");
-const { lockViewerProfile } = require("./profileLocks");
 
 async function eraseIdentity(context, profile, transaction) {
-  await context.models.OneTimeCode.destroy({ where: { email: profile.email }, transaction });
+  await deleteMailAndCode(context, profile, transaction);
   await revokeTokens(context, { userId: profile.id }, transaction);
   await profile.update(
     {
@@ -45,10 +46,12 @@ async function cancelViewings(context, userId, transaction) {
 
 // Other users' notifications and mail quote this user's name or words when actorId is set.
 async function eraseCorrespondence({ models, sequelize }, userId, transaction) {
-  const where = { [Op.or]: [{ userId }, { actorId: userId }] };
   await models.Message.update({ body: null }, { where: { senderId: userId }, transaction });
-  await models.Notification.destroy({ where, transaction });
-  await models.QueuedMail.destroy({ where, transaction });
+  await models.Notification.destroy({
+    where: { [Op.or]: [{ userId }, { actorId: userId }] },
+    transaction,
+  });
+  await models.QueuedMail.destroy({ where: { actorId: userId }, transaction });
   await sequelize.query("DELETE FROM idempotency_keys WHERE user_id = $1", {
     bind: [userId],
     transaction,
@@ -80,7 +83,7 @@ async function deleteAccountFiles(context, { photoPaths, documentKeys }) {
  * @returns {Promise<void>}
  */
 async function deleteAccount(context, viewer) {
-  const files = await context.sequelize.transaction(async (transaction) => {
+  const files = await runAccountRestriction(context, async (transaction) => {
     const profile = await lockViewerProfile(context, viewer, transaction);
     return eraseAccountRows(context, profile, transaction);
   });
@@ -95,11 +98,12 @@ async function deleteAccount(context, viewer) {
  */
 async function deleteAccountWithCode(context, input) {
   const credentials = { email: parseEmail(input.email), code: input.code.trim() };
-  const files = await redeemCode(
-    context,
-    credentials,
-    (profile, transaction) => profile && eraseAccountRows(context, profile, transaction),
-  );
+  // A transaction of its own, because the restriction lock must precede the profile's.
+  await redeemCode(context, credentials);
+  const files = await runAccountRestriction(context, async (transaction) => {
+    const profile = await lockProfileByEmail(context, credentials.email, transaction);
+    return profile && eraseAccountRows(context, profile, transaction);
+  });
   if (!files) return false;
   await deleteAccountFiles(context, files);
   return true;

@@ -1,5 +1,5 @@
-const { parseDisplayName, parseEmail, parsePhone } = require("../../domain/accountFields");
-const { lockViewerProfile } = require("./profileLocks");
+const { parseDisplayName, parsePhone } = require("../../domain/accountFields");
+const { lockViewerProfile } = require("../profileLocks");
 
 /**
  * @param {import("../../context").Context} context
@@ -29,15 +29,4 @@ async function updateProfile(context, viewer, input) {
   });
 }
 
-/**
- * Sets an account's role, with effect from its next request. No route calls this.
- * @param {import("../../context").Context} context
- * @param {{email: string, role: "member" | "moderator"}} input
- * @returns {Promise<object | null>} The Profile row, or null when no account has the address.
- */
-async function setRole(context, { email, role }) {
-  const profile = await context.models.Profile.findOne({ where: { email: parseEmail(email) } });
-  return profile && profile.update({ role });
-}
-
-module.exports = { getProfile, updateProfile, setRole };
+module.exports = { getProfile, updateProfile };

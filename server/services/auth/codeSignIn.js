@@ -11,6 +11,17 @@ async function replaceCredentials(context, profile, passwordHash, transaction) {
   await revokeTokens(context, { userId: profile.id }, transaction);
 }
 
+// Whoever registered an unconfirmed address may be a stranger to its owner. That person's
+// consent would otherwise share the screening profile that the owner enters later.
+async function eraseRegistrantData(context, profile, transaction) {
+  await profile.update({ phone: null, showPhone: false }, { transaction });
+  await context.models.ViewingRequest.update(
+    { shareScreening: false },
+    { where: { seekerId: profile.id }, transaction },
+  );
+  return eraseScreeningData(context, profile.id, transaction);
+}
+
 async function claimAddress(context, viewer, { email, profile }, transaction) {
   const now = context.clock.now();
   if (!profile) {
@@ -22,9 +33,8 @@ async function claimAddress(context, viewer, { email, profile }, transaction) {
   await profile.update({ emailConfirmedAt: now }, { transaction });
   if (viewer?.id === profile.id) return { profile };
 
-  // Whoever registered the address never proved to own it, and may not be this caller.
   await replaceCredentials(context, profile, null, transaction);
-  const documentKeys = await eraseScreeningData(context, profile.id, transaction);
+  const documentKeys = await eraseRegistrantData(context, profile, transaction);
   return { profile, credentialsRevoked: true, documentKeys };
 }
 

@@ -2,7 +2,7 @@ const { createHash, randomInt } = require("node:crypto");
 const { schemas } = require("../../config/contract");
 const { ValidationError } = require("../../domain/errors");
 const { addMilliseconds, MINUTE_MS } = require("../../domain/time");
-const { lockProfileByEmail } = require("../account/profileLocks");
+const { lockProfileByEmail } = require("../profileLocks");
 
 const CODE_LENGTH = schemas.OneTimeCode.maxLength;
 const CODE_LIFETIME_MINUTES = schemas.OneTimeCode["x-lifetime-minutes"];
@@ -27,15 +27,15 @@ function generateCode() {
  * Makes `code` the only valid code of `email`.
  * @param {import("../../context").Context} context
  * @param {{email: string, code: string}} credentials
- * @param {import("../../context").Transaction} [transaction]
  * @returns {Promise<void>}
  */
-async function storeCode(context, { email, code }, transaction) {
-  const expiresAt = addMilliseconds(context.clock.now(), CODE_LIFETIME_MINUTES * MINUTE_MS);
-  await context.models.OneTimeCode.upsert(
-    { email, codeHash: hashCode(email, code), attemptCount: 0, expiresAt },
-    { transaction },
-  );
+async function storeCode(context, { email, code }) {
+  await context.models.OneTimeCode.upsert({
+    email,
+    codeHash: hashCode(email, code),
+    attemptCount: 0,
+    expiresAt: addMilliseconds(context.clock.now(), CODE_LIFETIME_MINUTES * MINUTE_MS),
+  });
 }
 
 /**
@@ -45,7 +45,7 @@ async function storeCode(context, { email, code }, transaction) {
  * @param {import("../../context").Context} context
  * @param {{email: string, code: string}} credentials
  * @param {(profile: object | null, transaction: import("../../context").Transaction) =>
- *   Promise<Result>} operation Receives the locked Profile row of `email`, if there is one.
+ *   Promise<Result>} [operation] Receives the locked Profile row of `email`, if there is one.
  * @returns {Promise<Result>}
  */
 async function redeemCode(context, { email, code }, operation) {
@@ -59,7 +59,7 @@ async function redeemCode(context, { email, code }, operation) {
       transaction,
     });
     if (deletedCount === 0) throw new ValidationError({ code: "code_incorrect" });
-    return operation(profile, transaction);
+    return operation?.(profile, transaction);
   });
 }
 

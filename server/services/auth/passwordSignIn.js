@@ -1,7 +1,7 @@
 const { parseEmail } = require("../../domain/accountFields");
 const { AuthenticationError, ValidationError } = require("../../domain/errors");
 const { MINUTE_MS } = require("../../domain/time");
-const { lockProfileByEmail, lockViewerProfile } = require("../account/profileLocks");
+const { lockProfileByEmail, lockViewerProfile } = require("../profileLocks");
 const { consumeRateLimit, resetRateLimit } = require("../rateLimits");
 const { hashPassword, isPasswordCorrect } = require("./passwordHashing");
 const { createSession, revokeOtherSessions } = require("./sessions");

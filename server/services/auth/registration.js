@@ -2,9 +2,9 @@ const { UniqueConstraintError } = require("sequelize");
 const { parseDisplayName, parseEmail } = require("../../domain/accountFields");
 const { ConflictError, ValidationError } = require("../../domain/errors");
 const { DAY_MS } = require("../../domain/time");
-const { lockViewerProfile } = require("../account/profileLocks");
+const { lockViewerProfile } = require("../profileLocks");
 const { consumeRateLimit } = require("../rateLimits");
-const { enqueueConfirmationCode } = require("./codeMail");
+const { deleteMailAndCode, enqueueConfirmationCode } = require("./codeRequests");
 const { redeemCode } = require("./oneTimeCodes");
 const { hashPassword } = require("./passwordHashing");
 const { createSession } = require("./sessions");
@@ -46,7 +46,6 @@ async function registerAccount(context, input) {
  * @returns {Promise<object>} The Profile row.
  */
 async function correctEmail(context, viewer, input) {
-  const { OneTimeCode, QueuedMail } = context.models;
   const email = parseEmail(input.email);
   await consumeRateLimit(context, CORRECTION_RATE_LIMIT, viewer.id);
 
@@ -55,9 +54,10 @@ async function correctEmail(context, viewer, input) {
     if (profile.emailConfirmedAt) {
       throw new ConflictError("email_already_confirmed", "A confirmed address cannot be changed");
     }
-    await OneTimeCode.destroy({ where: { email: profile.email }, transaction });
-    await QueuedMail.destroy({ where: { userId: profile.id }, transaction });
-    await profile.update({ email }, { transaction }).catch(rethrowAsEmailTaken);
+    await deleteMailAndCode(context, profile, transaction);
+    // Staff grant and revoke a role by address, so it does not follow the account to another one.
+    const role = email === profile.email ? profile.role : "member";
+    await profile.update({ email, role }, { transaction }).catch(rethrowAsEmailTaken);
     await enqueueConfirmationCode(context, profile, transaction);
     return profile;
   });

@@ -11,6 +11,8 @@ const FIND_TOKEN_SQL = `
   FROM auth_tokens JOIN profiles ON profiles.id = user_id
   WHERE token_hash = $1 AND last_used_at > $2 AND suspended_at IS NULL AND deleted_at IS NULL`;
 
+const FIND_TOKEN_IDS_SQL = "SELECT id FROM auth_tokens WHERE id = ANY ($1)";
+
 function hashToken(token) {
   return createHash("sha256").update(token).digest("hex");
 }
@@ -52,6 +54,16 @@ async function authenticateToken(context, token) {
 }
 
 /**
+ * @param {import("../../context").Context} context
+ * @param {string[]} tokenIds
+ * @returns {Promise<Set<string>>} Those of `tokenIds` that have not been revoked.
+ */
+async function findExistingTokenIds(context, tokenIds) {
+  const rows = await context.queryPrepared(FIND_TOKEN_IDS_SQL, [tokenIds]);
+  return new Set(rows.map((row) => row.id));
+}
+
+/**
  * Revokes an account's tokens and publishes `tokens.revoked`, which closes their sockets.
  * @param {import("../../context").Context} context
  * @param {{userId: string, tokenId?: string, exceptTokenId?: string}} selection One token, all but
@@ -71,4 +83,10 @@ async function revokeTokens(context, { userId, tokenId, exceptTokenId }, transac
   );
 }
 
-module.exports = { TOKEN_IDLE_TIMEOUT_MS, issueToken, authenticateToken, revokeTokens };
+module.exports = {
+  TOKEN_IDLE_TIMEOUT_MS,
+  issueToken,
+  authenticateToken,
+  findExistingTokenIds,
+  revokeTokens,
+};

@@ -1,8 +1,11 @@
 const { literal, Op } = require("sequelize");
 const { addMilliseconds, MINUTE_MS, SECOND_MS } = require("../../domain/time");
+const { mailConfirmationCode } = require("../auth/codeMail");
 
 const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
+// Lower permanent SMTP codes report a protocol or authentication failure, which affects all mail.
+const MIN_REJECTION_CODE = 550;
 
 // A recipient's mail goes out in order, so that a cancellation never precedes its invitation.
 const IS_FIRST_FOR_RECIPIENT = literal(`NOT EXISTS (
@@ -13,7 +16,8 @@ const IS_FIRST_FOR_RECIPIENT = literal(`NOT EXISTS (
  * Stores a mail with the change that caused it. The delivery job sends it.
  * @param {import("../../context").Context} context
  * @param {{userId: string, actorId?: string, message: object}} mail `message` is a nodemailer
- *   message with `to`. Deleting the account `userId` or `actorId` deletes the mail.
+ *   message with `to`, or `{to, isConfirmationCode: true}`. Deleting the account `userId` or
+ *   `actorId` deletes the mail.
  * @param {import("../../context").Transaction} [transaction]
  * @returns {Promise<void>}
  */
@@ -30,7 +34,18 @@ async function enqueueMail(context, { userId, actorId, message }, transaction) {
  * @returns {boolean}
  */
 function isRecipientRejected(error) {
-  return error.command === "RCPT TO" && error.responseCode >= 550;
+  return error.command === "RCPT TO" && error.responseCode >= MIN_REJECTION_CODE;
+}
+
+// Retrying such a mail would block all of its recipient's later mail.
+function isUndeliverable(error) {
+  const isContentRejected = error.command === "DATA" && error.responseCode >= MIN_REJECTION_CODE;
+  return isContentRejected || isRecipientRejected(error);
+}
+
+function sendQueuedMessage(context, message) {
+  if (message.isConfirmationCode) return mailConfirmationCode(context, message.to);
+  return context.mailer.sendMail(message);
 }
 
 function scheduleRetry(context, mail, transaction) {
@@ -51,10 +66,10 @@ async function deliverNextMail(context, transaction) {
   if (!mail) return false;
 
   try {
-    await context.mailer.sendMail(mail.message);
+    await sendQueuedMessage(context, mail.message);
   } catch (error) {
     context.logger.warn({ error, mailId: mail.id }, "Sending a queued mail failed");
-    if (!isRecipientRejected(error)) {
+    if (!isUndeliverable(error)) {
       await scheduleRetry(context, mail, transaction);
       return false;
     }

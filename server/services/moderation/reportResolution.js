@@ -1,16 +1,14 @@
 const { NotFoundError } = require("../../domain/errors");
 const { assertModerationAction } = require("../../domain/moderationActions");
+const { lockProfilesShared } = require("../profileLocks");
 const { recordAuditEvent } = require("./auditLog");
 
 // Account deletion locks the profile before its reports, so this uses the same order.
-async function lockReport({ models }, id, transaction) {
-  const report = await models.Report.findByPk(id, { transaction });
+async function lockReport(context, id, transaction) {
+  const report = await context.models.Report.findByPk(id, { transaction });
   if (!report) throw new NotFoundError("Report", id);
 
-  const reportedUser = await models.Profile.findByPk(report.reportedUserId, {
-    lock: transaction.LOCK.SHARE,
-    transaction,
-  });
+  const [reportedUser] = await lockProfilesShared(context, [report.reportedUserId], transaction);
   await report.reload({ lock: true, transaction });
   return { report, reportedUser };
 }

@@ -5,6 +5,7 @@ const { revokeTokens } = require("../auth/tokens");
 const { renderMail } = require("../mail/mailRendering");
 const { enqueueMail } = require("../mail/outbox");
 const { findPage } = require("../pagination");
+const { runAccountRestriction } = require("../profileLocks");
 const { cancelOpenViewings } = require("../viewings/viewingCancellation");
 const { recordAuditEvent } = require("./auditLog");
 const { hideListings, restoreListings } = require("./suspendedListings");
@@ -55,16 +56,11 @@ const RESTORATION_NOTICE = {
  * @returns {Promise<void>}
  */
 function suspendAccount(context, viewer, input) {
+  const { id } = input;
   const reason = normalizeReason(input.reason);
 
-  return context.sequelize.transaction(async (transaction) => {
-    const profile = await lockAccount(
-      context,
-      viewer,
-      { ...input, action: "suspend" },
-      transaction,
-    );
-    const { id } = profile;
+  return runAccountRestriction(context, async (transaction) => {
+    const profile = await lockAccount(context, viewer, { id, action: "suspend" }, transaction);
     const where = { [Op.or]: [{ seekerId: id }, { providerId: id }] };
 
     await profile.update({ suspendedAt: context.clock.now() }, { transaction });

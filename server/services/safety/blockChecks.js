@@ -1,28 +1,4 @@
-const { Op } = require("sequelize");
 const { ForbiddenError } = require("../../domain/errors");
-
-/**
- * Finds the blocks between `userId` and any of `otherUserIds`, in either direction.
- *
- * @param {import("../../context").Context} context
- * @param {string} userId
- * @param {string[]} otherUserIds
- * @param {import("../../context").Transaction} [transaction]
- * @returns {Promise<{blockerId: string, blockedId: string}[]>}
- */
-function findBlocks(context, userId, otherUserIds, transaction) {
-  return context.models.UserBlock.findAll({
-    attributes: ["blockerId", "blockedId"],
-    where: {
-      [Op.or]: [
-        { blockerId: userId, blockedId: otherUserIds },
-        { blockerId: otherUserIds, blockedId: userId },
-      ],
-    },
-    raw: true,
-    transaction,
-  });
-}
 
 /**
  * @param {import("../../context").Context} context
@@ -32,8 +8,8 @@ function findBlocks(context, userId, otherUserIds, transaction) {
  * @returns {Promise<boolean>} Whether either user has blocked the other.
  */
 async function isBlocked(context, userIdA, userIdB, transaction) {
-  const blocks = await findBlocks(context, userIdA, [userIdB], transaction);
-  return blocks.length > 0;
+  const where = { blockerId: [userIdA, userIdB], blockedId: [userIdA, userIdB] };
+  return (await context.models.UserBlock.count({ where, transaction })) > 0;
 }
 
 /**
@@ -49,4 +25,4 @@ async function assertNotBlocked(context, userIdA, userIdB, transaction) {
   }
 }
 
-module.exports = { assertNotBlocked, findBlocks, isBlocked };
+module.exports = { assertNotBlocked, isBlocked };

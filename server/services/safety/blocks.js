@@ -1,6 +1,7 @@
 const { Op } = require("sequelize");
 const { ForbiddenError, NotFoundError } = require("../../domain/errors");
 const { findPage } = require("../pagination");
+const { lockViewerProfile, runAccountRestriction } = require("../profileLocks");
 const { cancelOpenViewings } = require("../viewings/viewingCancellation");
 
 // The blocked user reads this reason, so it does not mention the block.
@@ -17,15 +18,13 @@ const CANCEL_REASON = "No longer possible";
 function blockUser(context, viewer, userId) {
   const { Profile, UserBlock } = context.models;
 
-  return context.sequelize.transaction(async (transaction) => {
-    // Creating a request locks the same rows, so none is created between block and cancellation.
-    const profiles = await Profile.findAll({
-      where: { id: [viewer.id, userId], deletedAt: null },
-      order: ["id"],
-      lock: transaction.LOCK.UPDATE,
+  return runAccountRestriction(context, async (transaction) => {
+    // A request or message locks both of its parties, so none is created during this transaction.
+    await lockViewerProfile(context, viewer, transaction);
+    const blockedUser = await Profile.findOne({
+      where: { id: userId, deletedAt: null },
       transaction,
     });
-    const blockedUser = profiles.find((profile) => profile.id === userId.toLowerCase());
     if (!blockedUser) throw new NotFoundError("User", userId);
     if (blockedUser.id === viewer.id) {
       throw new ForbiddenError("own_account", `userId ${userId} is the caller`);

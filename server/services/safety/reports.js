@@ -1,6 +1,7 @@
 const { ForbiddenError, NotFoundError } = require("../../domain/errors");
 const { DAY_MS } = require("../../domain/time");
 const { createOnce } = require("../idempotency");
+const { lockActiveProfile } = require("../profileLocks");
 const { consumeRateLimit } = require("../rateLimits");
 
 const REPORT_RATE_LIMIT = { name: "reports", limit: 100, windowMs: DAY_MS };
@@ -69,6 +70,7 @@ async function createReport(context, viewer, input) {
   };
   const scope = { userId: viewer.id, operation: "createReport", key: idempotencyKey };
   const reportId = await createOnce(context, scope, async (transaction) => {
+    await lockActiveProfile(context, viewer.id, transaction);
     await consumeRateLimit(context, REPORT_RATE_LIMIT, viewer.id, { transaction });
     const [[row]] = await context.sequelize.query(UPSERT_REPORT_SQL, { bind, transaction });
     return row.id;
