@@ -1,34 +1,47 @@
 const { apiDocument } = require("../../config/contract");
-const { PRIVATE_MARKER, createAccessFixture } = require("../../test/access/accessFixture");
+const {
+  PRIVATE_MARKER,
+  createAccessFixture,
+  readOwnerRecords,
+} = require("../../test/access/accessFixture");
 const { OPERATIONS_BY_RULE } = require("../../test/access/accessRules");
 const { useTestServer } = require("../../test/testServer");
 
 const server = useTestServer();
 
+const UNAUTHENTICATED_OUTCOMES = { suspendedMember: "unauthenticated", guest: "unauthenticated" };
+
 // Callers go in this order. The last one's success proves that the refused requests were valid.
 const EXPECTED_OUTCOMES = {
   public: { suspendedMember: "unauthenticated", guest: "allowed", unrelatedMember: "allowed" },
-  member: {
-    suspendedMember: "unauthenticated",
-    guest: "unauthenticated",
-    unrelatedMember: "allowed",
+  member: { ...UNAUTHENTICATED_OUTCOMES, unrelatedMember: "allowed" },
+  provider: {
+    ...UNAUTHENTICATED_OUTCOMES,
+    unrelatedMember: "not_found",
+    moderator: "forbidden",
+    owner: "allowed",
   },
   owner: {
-    suspendedMember: "unauthenticated",
-    guest: "unauthenticated",
+    ...UNAUTHENTICATED_OUTCOMES,
     unrelatedMember: "not_found",
+    moderator: "not_found",
+    owner: "allowed",
+  },
+  ownerOrModerator: {
+    ...UNAUTHENTICATED_OUTCOMES,
+    unrelatedMember: "not_found",
+    moderator: "allowed",
     owner: "allowed",
   },
   moderator: {
-    suspendedMember: "unauthenticated",
-    guest: "unauthenticated",
+    ...UNAUTHENTICATED_OUTCOMES,
     unrelatedMember: "forbidden",
     owner: "forbidden",
     moderator: "allowed",
   },
 };
 
-const PRIVATE_DATA_READERS = ["owner", "moderator"];
+const PRIVILEGED_CALLER_NAMES = ["owner", "moderator"];
 
 const CONTRACT_OPERATIONS = new Map(
   Object.entries(apiDocument.paths).flatMap(([path, pathItem]) =>
@@ -53,13 +66,22 @@ function sendRequest(caller, { method, path }, { id, query = {}, json, form, fil
   return form ? request.type("form").send(form) : request.send(json);
 }
 
-function getOutcome(callerName, response, { errorStatus }) {
-  if (response.text?.includes(PRIVATE_MARKER) && !PRIVATE_DATA_READERS.includes(callerName)) {
-    return "private_data_exposed";
-  }
+function getAccessResult(response, { errorStatus }) {
   const { code = `status ${response.status}` } = response.body;
   const isExpectedError = response.status === errorStatus && code !== "unauthenticated";
   return response.ok || isExpectedError ? "allowed" : code;
+}
+
+// An operation that any member may call must still neither reveal nor change the owner's records.
+async function callOperation({ fixture, callerName, operation, request }) {
+  const recordsBefore = await readOwnerRecords(fixture);
+  const response = await sendRequest(fixture[callerName], operation, request);
+  const accessResult = getAccessResult(response, request);
+
+  if (accessResult === "allowed" && PRIVILEGED_CALLER_NAMES.includes(callerName)) return "allowed";
+  if (response.text?.includes(PRIVATE_MARKER)) return "private_data_exposed";
+  if ((await readOwnerRecords(fixture)) !== recordsBefore) return "private_data_changed";
+  return accessResult;
 }
 
 test("every operation of the contract has exactly one rule in test/access/accessRules.js", () => {
@@ -75,8 +97,7 @@ test.each(STATED_RULES)("%s enforces %s access", async (operationId, rule, build
   const outcomes = {};
   for (const callerName of Object.keys(EXPECTED_OUTCOMES[rule])) {
     const request = await buildRequest(fixture);
-    const response = await sendRequest(fixture[callerName], operation, request);
-    outcomes[callerName] = getOutcome(callerName, response, request);
+    outcomes[callerName] = await callOperation({ fixture, callerName, operation, request });
   }
 
   expect(outcomes).toEqual(EXPECTED_OUTCOMES[rule]);

@@ -10,6 +10,19 @@ const { createViewing } = require("../factories/viewings");
 /** Every private text of the fixture contains this marker. */
 const PRIVATE_MARKER = "confidential";
 
+const OWNER_RECORD_NAMES = [
+  "owner",
+  "listing",
+  "draft",
+  "favourite",
+  "savedSearch",
+  "notification",
+  "check",
+  "viewing",
+  "acceptedViewing",
+  "completedViewing",
+];
+
 async function createAccounts(context) {
   const suspendedAt = context.clock.now();
   return {
@@ -25,7 +38,7 @@ async function createAccounts(context) {
 async function createOwnerRecords(context, owner) {
   const userId = owner.id;
   const savedListing = await createListing(context);
-  await context.models.Favourite.create({
+  const favourite = await context.models.Favourite.create({
     userId,
     listingId: savedListing.id,
     note: PRIVATE_MARKER,
@@ -34,9 +47,10 @@ async function createOwnerRecords(context, owner) {
     savedType: savedListing.type,
     createdAt: context.clock.now(),
   });
-  await notifyMember(context, owner, { body: PRIVATE_MARKER });
   return {
     savedListing,
+    favourite,
+    notification: await notifyMember(context, owner, { body: PRIVATE_MARKER }),
     listing: await createListing(context, { providerId: userId, externalId: PRIVATE_MARKER }),
     draft: await createListing(context, {
       providerId: userId,
@@ -73,4 +87,14 @@ async function createAccessFixture(context) {
   return { context, ...accounts, ...ownerRecords, ...sharedRecords };
 }
 
-module.exports = { PRIVATE_MARKER, createAccessFixture };
+/** Returns the stored state of the records that belong to `owner`, as text to compare. */
+async function readOwnerRecords(fixture) {
+  const records = await Promise.all(OWNER_RECORD_NAMES.map((name) => fixture[name].reload()));
+  const photos = await fixture.context.models.ListingPhoto.findAll({
+    where: { listingId: [fixture.listing.id, fixture.draft.id] },
+    order: ["id"],
+  });
+  return JSON.stringify([records, photos]);
+}
+
+module.exports = { PRIVATE_MARKER, createAccessFixture, readOwnerRecords };

@@ -107,8 +107,8 @@ const memberOperations = {
   unblockUser: ({ owner }) => ({ id: owner.id }),
 };
 
-/** Only the owner of a record, or a party to it. For anyone else the record does not exist. */
-const ownerOperations = {
+/** Only the provider of a listing. Moderators can see any listing, but cannot act for its provider. */
+const providerOperations = {
   updateListing: ({ draft }) => ({ id: draft.id, json: { price: 100 } }),
   deleteListing: buildDraftRequest,
   submitListing: buildDraftRequest,
@@ -118,11 +118,14 @@ const ownerOperations = {
     id: draft.id,
     file: { field: "photo", name: "office.jpg", content: await createImage().jpeg().toBuffer() },
   }),
+};
+
+/** Only the owner of a record, or a party to it. For anyone else the record does not exist. */
+const ownerOperations = {
   updateFavourite: ({ savedListing }) => ({ id: savedListing.id, json: { note: "Bright" } }),
   updateSavedSearch: ({ savedSearch }) => ({ id: savedSearch.id, json: { muted: true } }),
   openSavedSearch: ({ savedSearch }) => ({ id: savedSearch.id }),
   deleteSavedSearch: ({ savedSearch }) => ({ id: savedSearch.id }),
-  getCheckDocument: ({ check }) => ({ id: check.id }),
   getViewingRequest: ({ viewing }) => ({ id: viewing.id }),
   updateViewingRequest: ({ viewing }) => ({
     id: viewing.id,
@@ -133,6 +136,11 @@ const ownerOperations = {
   getViewingCalendarFile: ({ acceptedViewing }) => ({ id: acceptedViewing.id }),
   getThread: ({ conversation }) => ({ query: { conversationId: conversation.id } }),
   listMessages: ({ conversation }) => ({ id: conversation.id }),
+};
+
+/** The owner of a record, and moderators. */
+const ownerOrModeratorOperations = {
+  getCheckDocument: ({ check }) => ({ id: check.id }),
 };
 
 /** Only accounts with the moderator role. */
@@ -155,7 +163,9 @@ const moderatorOperations = {
 const OPERATIONS_BY_RULE = {
   public: publicOperations,
   member: memberOperations,
+  provider: providerOperations,
   owner: ownerOperations,
+  ownerOrModerator: ownerOrModeratorOperations,
   moderator: moderatorOperations,
 };
 
