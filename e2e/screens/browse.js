@@ -67,6 +67,15 @@ const listScenarios = [
     },
   },
   {
+    name: "browse-offline-uncached",
+    user: "seeker",
+    async run(context) {
+      await openBrowse(context, { ...NEW_YORK, q: "loft" });
+      await context.app.setOffline(true);
+      await context.app.tap("Clear keyword");
+    },
+  },
+  {
     name: "browse-long-content",
     user: "guest",
     async run(context) {
@@ -121,7 +130,7 @@ const mapScenarios = [
       await openBrowse(context);
       await context.app.tap("Map");
       await context.app.setOffline(true);
-      await context.app.waitForText("The map couldn't load");
+      await context.app.waitForText("The map needs a connection");
     },
   },
 ];
@@ -133,6 +142,8 @@ const sheetScenarios = [
     /^Filters/,
   ),
   createTapScenario("filter-price", NEW_YORK, "Price"),
+  createTapScenario("filter-people", TEAM_WITH_DOG, "8+ people"),
+  createTapScenario("filter-furnished", NEW_YORK, "Furnishing"),
   createTapScenario("filter-amenities", TEAM_WITH_DOG, "Pet friendly"),
   createTapScenario("filter-radius", NEW_YORK, "Near me", /^Within/),
   createTapScenario("city-picker", NEW_YORK, /^Change city/),
@@ -160,7 +171,7 @@ const sheetScenarios = [
     name: "filters-reversed-range",
     user: "seeker",
     async run(context) {
-      await openFiltersAt(context, "Price range");
+      await openFiltersAt(context, /^Price$/);
       await context.app.fill("Minimum price", "5,000");
       await context.app.fill("Maximum price", "2000");
     },

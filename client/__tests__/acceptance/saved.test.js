@@ -20,13 +20,12 @@ async function waitUntilCached({ profile }, text) {
   });
 }
 
-test("Saved shows its last results after a cold start without a connection", async () => {
+test("Saved works after an offline cold start, even if it was never opened", async () => {
   const { id } = await publishListing();
   const seeker = await backend.signUp();
   await seeker.api.put(`/favourites/${id}`);
   await seeker.api.patch(`/favourites/${id}`, { note: "Best light" });
   const device = await launchApp(backend, { user: seeker });
-  await pressControl("Saved", "tab");
   await waitUntilCached(seeker, "Best light");
 
   await device.setOnline(false);

@@ -16,10 +16,12 @@ const IDS_KEY = [...FAVOURITES_KEY, "ids"];
 const LIST_KEY = [...FAVOURITES_KEY, "list"];
 
 export function useFavourites() {
+  const { isSignedIn } = useAuth();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: LIST_KEY,
     queryFn: ({ pageParam }) => fetchFavourites(pageParam),
+    enabled: isSignedIn,
     meta: { persist: true },
   });
 }
@@ -73,12 +75,18 @@ export function useSetFavourite() {
   return mutate;
 }
 
-/** Returns a function that reads a favourite's note from the cache, without subscribing to it. */
-export function useCachedNoteLookup() {
+/**
+ * Returns `mayHaveNote(listingId)`, which reads the cache without subscribing to it. It is also true
+ * for a favourite on a page that is not loaded.
+ */
+export function useNoteCheck() {
   const queryClient = useQueryClient();
-  return (listingId) => {
-    const favourites = flattenPages(queryClient.getQueryData(LIST_KEY));
-    return favourites.find(({ listing }) => listing.id === listingId)?.note;
+
+  return function mayHaveNote(listingId) {
+    const list = queryClient.getQueryData(LIST_KEY);
+    const favourite = flattenPages(list).find(({ listing }) => listing.id === listingId);
+    const isListComplete = list?.pages.at(-1).nextCursor === null;
+    return favourite ? favourite.note !== null : !isListComplete;
   };
 }
 

@@ -1,10 +1,26 @@
 import { useQueries, useQuery } from "@tanstack/react-query";
 import { fetchListing } from "../services/api/listingDetailApi";
 
+// A truncated link has an invalid id, which the server answers with 400.
+const isGoneError = (error) => [400, 404].includes(error?.status);
+
+async function loadListing(queryClient, listingId) {
+  try {
+    return await fetchListing(listingId);
+  } catch (error) {
+    // The cached results that led to a withdrawn listing still offer it.
+    if (isGoneError(error)) {
+      queryClient.invalidateQueries({ queryKey: ["listings"] });
+      queryClient.invalidateQueries({ queryKey: ["favourites"] });
+    }
+    throw error;
+  }
+}
+
 function createListingQuery(listingId) {
   return {
     queryKey: ["listing", listingId],
-    queryFn: () => fetchListing(listingId),
+    queryFn: ({ client }) => loadListing(client, listingId),
     enabled: Boolean(listingId),
   };
 }
@@ -20,8 +36,7 @@ export function useListingsByIds(listingIds) {
 
 /** Whether the listing was withdrawn, which also outdates data that the query still holds. */
 export function isListingGone(query) {
-  // A truncated link has an invalid id, which the server answers with 400.
-  return [400, 404].includes(query.error?.status);
+  return isGoneError(query.error);
 }
 
 function combineQueries(allQueries) {

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { fetchCities, searchPlaces } from "../services/api/placesApi";
 import { MINUTE_MS } from "../utils/dates";
 import { findNamedPlace } from "../utils/searchFilter/areas";
@@ -26,17 +26,16 @@ export function usePlaceSuggestions(text) {
   });
 }
 
-/** Returns a function that resolves to the place that a text names in full, if there is one. */
+/** A mutation from a text to the place that it names, or to null. */
 export function useNamedPlaceLookup() {
   const queryClient = useQueryClient();
 
-  return async (text) => {
-    // A failed lookup counts as no match, so that the caller can search for the keyword instead.
-    const places = await queryClient
-      .fetchQuery({ ...createPlacesQuery(text), networkMode: "always" })
-      .catch(() => []);
-    return findNamedPlace(places, text);
-  };
+  return useMutation({
+    async mutationFn(text) {
+      const query = { ...createPlacesQuery(text), networkMode: "always" };
+      return findNamedPlace(await queryClient.fetchQuery(query), text);
+    },
+  });
 }
 
 /** Cities that match `text`, those with listings first. */

@@ -2,16 +2,19 @@ import { useDevice } from "../context/DeviceContext";
 import { useFormatters } from "../context/FormattersContext";
 import { useSnackbar } from "../context/SnackbarContext";
 import { getShareUrl } from "../services/api/listingDetailApi";
+import { addPriceBasis } from "../services/listingPricing";
 import { getErrorMessage } from "../utils/errorMessages/getErrorMessage";
+import { describePrice } from "../utils/listingCardText";
 
 /** Returns a function that opens the share sheet with a link to each listing's public page. */
 export function useShareListings() {
   const { shareText } = useDevice();
-  const { formatPriceWithPeriod } = useFormatters();
+  const formatters = useFormatters();
   const showSnackbar = useSnackbar();
 
-  function describeListing({ id, title, price, pricePeriod }) {
-    return `${title}, ${formatPriceWithPeriod(price, pricePeriod)}\n${getShareUrl(id)}`;
+  function describeListing(listing) {
+    const priceText = describePrice(addPriceBasis(listing), formatters);
+    return `${listing.title}, ${priceText}\n${getShareUrl(listing.id)}`;
   }
 
   return async function shareListings(listings) {

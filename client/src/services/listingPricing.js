@@ -1,3 +1,4 @@
+import { roundDerivedPrice } from "../utils/roundDerivedPrice";
 import { ENUMS } from "./api/constants";
 
 /**
@@ -11,6 +12,6 @@ export function addPriceBasis(listing) {
   return {
     ...listing,
     priceBasis: "whole_space",
-    pricePerPerson: listing.price / listing.capacity,
+    pricePerPerson: roundDerivedPrice(listing.price / listing.capacity),
   };
 }

@@ -1,6 +1,7 @@
 import { formatAvailability, getCalendarDate } from "./dates";
 import { formatBoolean, formatDeposit, MISSING_VALUE } from "./listingDetailText";
 import { AMENITIES } from "./listingLabels";
+import { roundDerivedPrice } from "./roundDerivedPrice";
 
 /** @typedef {{label: string, cells: {text: string, isBest: boolean}[]}} ComparisonRow */
 
@@ -80,7 +81,7 @@ function listPriceCriteria(
       label: `Per ${sizeUnit}`,
       // One seat's price says nothing about the cost of the whole floor area.
       getValue: ({ price, priceBasis, sizeSqm }) =>
-        priceBasis === "whole_space" ? price / convertFromSqm(sizeSqm) : null,
+        priceBasis === "whole_space" ? roundDerivedPrice(price / convertFromSqm(sizeSqm)) : null,
     },
   ];
 }

@@ -1,7 +1,5 @@
 import { LISTING_TYPE_LABELS } from "./listingLabels";
-
-// Cents are noise in a derived price of this size or more.
-const ROUNDED_PRICE_THRESHOLD = 50;
+import { roundDerivedPrice } from "./roundDerivedPrice";
 
 const NO_BREAK_SPACE = "\u00a0";
 
@@ -11,9 +9,13 @@ const joinParts = (parts) => parts.filter(Boolean).join(" · ");
 export function describePriceBasis({ priceBasis, pricePerPerson, capacity }, { formatPrice }) {
   if (priceBasis === "per_person") return "Per person";
   if (capacity === 1) return "Whole space";
-  const price =
-    pricePerPerson < ROUNDED_PRICE_THRESHOLD ? pricePerPerson : Math.round(pricePerPerson);
-  return `Whole space · ${formatPrice(price)} per person`;
+  return `Whole space · ${formatPrice(roundDerivedPrice(pricePerPerson))} per person`;
+}
+
+/** "$5,200 / month", or "$275 / month per person". */
+export function describePrice({ price, pricePeriod, priceBasis }, { formatPriceWithPeriod }) {
+  const priceText = formatPriceWithPeriod(price, pricePeriod);
+  return priceBasis === "per_person" ? `${priceText} per person` : priceText;
 }
 
 /** "Team office · 10 people · 68 m²". A per-person listing's capacity is the seats on offer. */

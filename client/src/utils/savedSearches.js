@@ -1,18 +1,34 @@
 import { LISTING_TYPE_LABELS } from "./listingLabels";
 import { CURRENT_LOCATION_LABEL } from "./searchFilter/areas";
+import { getPricePeriod, hasCenter, hasPriceBound } from "./searchFilter/searchState";
 
-/** Returns a string that is equal for search filters that differ only in order. */
-export function getFilterKey({ types = [], amenities = [], ...otherFields }) {
-  const filter = { ...otherFields, types: [...types].sort(), amenities: [...amenities].sort() };
-  return JSON.stringify(filter, Object.keys(filter).sort());
+/** Returns a string that is equal for search filters that the server evaluates alike. */
+export function getFilterKey(filter) {
+  const normalizedFilter = {
+    ...filter,
+    types: [...(filter.types ?? [])].sort(),
+    amenities: [...(filter.amenities ?? [])].sort(),
+    pricePeriod: hasPriceBound(filter) ? getPricePeriod(filter) : null,
+  };
+  return JSON.stringify(normalizedFilter, Object.keys(normalizedFilter).sort());
 }
 
-/** "Studio in Austin, TX", "Spaces near 10010" */
-export function suggestSearchName({ types, city, bounds, centerLat }, placeLabel) {
-  const subject = types?.length === 1 ? LISTING_TYPE_LABELS[types[0]] : "Spaces";
-  if (city) return `${subject} in ${city}`;
-  if (bounds) return `${subject} in my map area`;
-  if (centerLat === undefined) return `${subject} anywhere`;
-  const isNamedPlace = placeLabel && placeLabel !== CURRENT_LOCATION_LABEL;
-  return `${subject} near ${isNamedPlace ? placeLabel : "me"}`;
+/** "Studio in Austin, TX", "Spaces for 8 near me" */
+export function suggestSearchName(filter, placeLabel) {
+  const { types = [], capacityMin } = filter;
+  const hasNamedType = types.length === 1 && types[0] !== "other";
+  return [
+    hasNamedType ? LISTING_TYPE_LABELS[types[0]] : "Spaces",
+    capacityMin > 1 && `for ${capacityMin}`,
+    buildAreaPhrase(filter, placeLabel),
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
+function buildAreaPhrase(filter, placeLabel) {
+  if (filter.city) return `in ${filter.city}`;
+  if (filter.bounds) return "in my map area";
+  if (!hasCenter(filter)) return "anywhere";
+  return placeLabel && placeLabel !== CURRENT_LOCATION_LABEL ? `near ${placeLabel}` : "near me";
 }

@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { NETWORK_FAILURE } from "../../../test/apiStub";
+import { ListingDetailScreen } from "../../../src/components/listingDetail/ListingDetailScreen";
+import { buildErrorResponse, NETWORK_FAILURE } from "../../../test/apiStub";
 import { buildListingCard } from "../../../test/factories/listings";
 import { buildCity } from "../../../test/factories/search";
 import { confirmPicker } from "../../../test/fakeDeviceViews";
@@ -30,6 +31,7 @@ describe("a card", () => {
     [{}, "$5,200 / month"],
     [{}, "Whole space · $520 per person"],
     [{}, "Team office · 10 people · 68 m²"],
+    [{ pricePerPerson: 32.27 }, "Whole space · $32 per person"],
     [{}, "Verified"],
     [{ isNew: true }, "New today"],
     [{ distanceKm: 1.24 }, "1.2 km away · Flatiron · New York, NY"],
@@ -124,4 +126,19 @@ test("keeps the mounted list, and so its scroll offset, while a result is open",
 
   expect(list).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "8+ people" })).toBeOnTheScreen();
+});
+
+test("drops a result that its detail screen finds withdrawn", async () => {
+  const { api } = await renderBrowse({
+    api: { "GET /listings/listing-1": buildErrorResponse(404, "not_found") },
+    screens: { ListingDetail: ListingDetailScreen },
+  });
+  await screen.findByText(/^Corner loft/);
+  api["GET /listings"] = buildPage("Remaining");
+
+  await pressControl(/^Corner loft/);
+  await screen.findByText("No longer available");
+  await pressControl("Back");
+
+  expect(await screen.findByText("Remaining")).toBeOnTheScreen();
 });

@@ -1,4 +1,6 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+import { NETWORK_FAILURE } from "../../../test/apiStub";
 import { buildListingCard } from "../../../test/factories/listings";
 import { buildMapPin, buildSearchSummary } from "../../../test/factories/search";
 import { pressControl } from "../../../test/interactions";
@@ -113,4 +115,71 @@ test("shows the list with a notice when the tiles fail", async () => {
 
   expect(screen.getByText("The map couldn't load. Showing the list.")).toBeOnTheScreen();
   expect(await screen.findByRole("button", { name: /^Corner loft/ })).toBeOnTheScreen();
+});
+
+test("gives one notice when the tiles fail offline", async () => {
+  const { device } = await renderBrowse();
+  await pressControl("Map");
+
+  await device.setOnline(false);
+  await fireMapEvent("tileError");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Offline. The map needs a connection.");
+});
+
+test("keeps the list mounted, and so its scroll offset, below the map", async () => {
+  await renderBrowse();
+  const list = await screen.findByTestId("browse-list");
+
+  await pressControl("Map");
+  await pressControl("List");
+
+  expect(list).toBeOnTheScreen();
+});
+
+test("hides the covered list from screen readers", async () => {
+  await openMap();
+
+  expect(screen.queryByRole("button", { name: /^Corner loft/ })).toBeNull();
+});
+
+test("Android's back button returns to the list", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await openMap();
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.queryByTestId("listings-map")).toBeNull();
+});
+
+describe("after a filter change", () => {
+  async function removeCapacityFilter() {
+    await pressControl("8+ people");
+    await pressControl("Reset");
+    await pressControl("Apply");
+  }
+
+  test("the map stays mounted while the count loads", async () => {
+    const api = await openMap();
+    const map = screen.getByTestId("listings-map");
+    api["GET /listings/summary"] = () => new Promise(() => {});
+
+    await removeCapacityFilter();
+    await screen.findByText("Searching…");
+
+    expect(map).toBeOnTheScreen();
+  });
+
+  test("Retry loads a count that failed", async () => {
+    const api = await openMap();
+    api["GET /listings/summary"] = NETWORK_FAILURE;
+    await removeCapacityFilter();
+    await screen.findByText(/Can't reach Floorlark/);
+    api["GET /listings/summary"] = buildSearchSummary({ listingCount: 47 });
+
+    await pressControl("Retry");
+
+    expect(await screen.findByText("47 spaces")).toBeOnTheScreen();
+  });
 });

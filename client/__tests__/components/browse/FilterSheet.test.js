@@ -44,6 +44,15 @@ test("filters by price in the chosen period", async () => {
   expect(await applyFilters(api)).toMatchObject({ priceMax: 1200, pricePeriod: "day" });
 });
 
+test("says that a period alone does not filter", async () => {
+  await openFilters();
+
+  await pressControl("Price period, Per month");
+  await confirmPicker("day");
+
+  expect(screen.getByText("Enter a price to see only spaces priced by the day.")).toBeOnTheScreen();
+});
+
 test("sends a size typed in square feet as square meters", async () => {
   const api = await openFilters({ profile: buildProfile({ units: "imperial" }) });
 
@@ -87,6 +96,20 @@ test("a place and radius replace the city", async () => {
     sort: "distance",
     cursor: null,
   });
+});
+
+test("removing a place restores the city that it replaced", async () => {
+  const api = await openFilters({
+    filter: { city: "Austin, TX" },
+    api: { "GET /places": { items: [buildPlace()] } },
+  });
+  await pressControl("Studio", "checkbox");
+  await enterText("ZIP code or place", "Portland");
+  await pressControl(/^Portland/);
+
+  await pressControl("Remove place");
+
+  expect(await applyFilters(api)).toMatchObject({ city: "Austin, TX", sort: "newest" });
 });
 
 test("a radius in miles stays within 50 km", async () => {
@@ -149,6 +172,14 @@ test("Reset clears every filter but the city", async () => {
   await pressControl("Reset");
 
   expect(await applyFilters(api)).toEqual({ city: "Austin, TX", sort: "newest", cursor: null });
+});
+
+test("Reset keeps the keyword, which the sheet does not show", async () => {
+  const api = await openFilters({ filter: { q: "loft", capacityMin: 8 } });
+
+  await pressControl("Reset");
+
+  expect(await applyFilters(api)).toEqual({ q: "loft", sort: "newest", cursor: null });
 });
 
 test("Reset in a chip's sheet clears only that filter", async () => {

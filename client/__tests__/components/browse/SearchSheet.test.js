@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { DeviceError } from "../../../src/services/device/DeviceError";
 import { buildPlace } from "../../../test/factories/search";
 import { pressControl } from "../../../test/interactions";
@@ -7,7 +7,9 @@ import { getLastQuery, renderBrowse } from "../../../test/renderBrowse";
 jest.useFakeTimers();
 
 async function typeSearch(text, places = [buildPlace()]) {
-  const { api } = await renderBrowse({ api: { "GET /places": { items: places } } });
+  const { api } = await renderBrowse({
+    api: { "GET /places": async () => ({ items: await places }) },
+  });
   await pressControl(/^Search,/);
   await fireEventAsync.changeText(await screen.findByRole("searchbox"), text);
   return api;
@@ -48,6 +50,18 @@ test("submitting the prefix of a place name searches for the keyword", async () 
   await fireEventAsync(screen.getByRole("searchbox"), "submitEditing");
 
   await waitForQuery(api, { q: "port" });
+});
+
+test("ignores a lookup that finishes after the sheet was closed", async () => {
+  let resolveLookup;
+  await typeSearch("Portland", new Promise((resolve) => (resolveLookup = resolve)));
+  await fireEventAsync(screen.getByRole("searchbox"), "submitEditing");
+  await pressControl("Close");
+
+  resolveLookup([buildPlace()]);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByRole("button", { name: "Change city, All cities" })).toBeOnTheScreen();
 });
 
 test("a choice is offered as a recent search", async () => {

@@ -58,6 +58,13 @@ test("another account does not see the cached results", async () => {
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
 
+test("the banner does not announce last results when there are none", async () => {
+  await renderBrowse({ device: OFFLINE_DEVICE });
+  await screen.findByText("You're offline");
+
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
 test("the search is restored at launch", async () => {
   await renderBrowse();
   await pressControl(/^Change city/);

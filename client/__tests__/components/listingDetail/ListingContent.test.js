@@ -15,9 +15,9 @@ function renderListing(overrides, options) {
 }
 
 test("divides a whole space's price by its capacity", async () => {
-  await renderListing({ type: "team_office", price: 5200, capacity: 10 });
+  await renderListing({ type: "team_office", price: 5200, capacity: 9 });
 
-  expect(await screen.findByText("$520 / month")).toBeOnTheScreen();
+  expect(await screen.findByText("$578 / month")).toBeOnTheScreen();
 });
 
 test("shows a desk's price as per person, and its capacity as seats", async () => {

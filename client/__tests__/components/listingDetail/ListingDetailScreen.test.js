@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { ListingDetailScreen } from "../../../src/components/listingDetail/ListingDetailScreen";
 import { buildErrorResponse, NETWORK_FAILURE } from "../../../test/apiStub";
 import { buildListing, buildListingCard } from "../../../test/factories/listings";
@@ -66,6 +67,14 @@ test("shares a link to the listing's public page", async () => {
   expect(device.shareText.mock.lastCall[0].message).toContain("http://api.test/share/listing-1");
 });
 
+test("says in a shared link that a desk's price is per person", async () => {
+  const { device } = await renderDetail(buildListing({ type: "desk", price: 450 }));
+
+  await pressButton("Share");
+
+  expect(device.shareText.mock.lastCall[0].message).toContain("$450 / month per person");
+});
+
 test("offers the seeker's actions that the server allows", async () => {
   await renderDetail(buildListing({ allowedActions: ["save", "request_viewing", "chat", "call"] }));
 
@@ -79,6 +88,12 @@ test("offers the provider Edit instead of the seeker's actions", async () => {
 
   expect(await screen.findByRole("button", { name: "Edit listing" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Save|Request viewing|Chat/ })).not.toBeOnTheScreen();
+});
+
+test("tells the provider that a pending listing is not public", async () => {
+  await renderDetail(buildListing({ status: "pending", allowedActions: ["edit"] }));
+
+  expect(await screen.findByText("This listing isn't shown in Browse.")).toBeOnTheScreen();
 });
 
 test("opens the report form", async () => {
@@ -112,4 +127,22 @@ test("opens from a deep link on a cold start, above the tabs", async () => {
   await pressButton("Back");
 
   expect(await screen.findByRole("tab", { name: "Browse" })).toBeOnTheScreen();
+});
+
+test("a link to a second listing opens above the first", async () => {
+  await renderApp({
+    url: "floorlark://listings/first",
+    api: {
+      "GET /listings/first": buildListing({ id: "first", title: "First loft" }),
+      "GET /listings/second": buildListing({ id: "second", title: "Second loft" }),
+    },
+  });
+  await screen.findByText("First loft");
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  await act(async () => handleUrl({ url: "floorlark://listings/second" }));
+  await screen.findByText("Second loft");
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("First loft")).toBeOnTheScreen();
 });

@@ -105,7 +105,7 @@ test("asks before a removal deletes a note", async () => {
 
   await pressButton("Remove from Saved");
 
-  expect(await screen.findByText(/Your note on this space will be deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText(/note you wrote on this space will be deleted/)).toBeOnTheScreen();
 });
 
 test("shows a note once it is saved", async () => {

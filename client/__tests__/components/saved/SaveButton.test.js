@@ -1,11 +1,18 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { SaveButton } from "../../../src/components/saved/SaveButton";
+import { SavedDataLoader } from "../../../src/components/saved/SavedDataLoader";
 import { buildErrorResponse } from "../../../test/apiStub";
+import { buildFavourite, buildFavouriteRoutes } from "../../../test/factories/saved";
 import { pressButton } from "../../../test/interactions";
 import { renderScreen } from "../../../test/renderScreen";
 
-const BUTTON = <SaveButton listingId="loft" />;
+const BUTTON = (
+  <>
+    <SavedDataLoader />
+    <SaveButton listingId="loft" />
+  </>
+);
 
 test("fills the heart, with a haptic, before the server answers", async () => {
   const { device } = await renderScreen(BUTTON);
@@ -30,6 +37,7 @@ test("sends a removal only after the preceding save has finished", async () => {
   let finishSaving;
   const removeFavourite = jest.fn();
   const api = {
+    ...buildFavouriteRoutes([]),
     "PUT /favourites/loft": () => new Promise((resolve) => (finishSaving = resolve)),
     "DELETE /favourites/loft": removeFavourite,
   };
@@ -42,6 +50,18 @@ test("sends a removal only after the preceding save has finished", async () => {
   finishSaving();
 
   await waitFor(() => expect(removeFavourite).toHaveBeenCalledTimes(1));
+});
+
+test("asks before removing a favourite whose note is on a page that is not loaded", async () => {
+  const api = {
+    "GET /favourites": { items: [buildFavourite()], nextCursor: "next" },
+    "GET /favourites/ids": { listingIds: ["listing-1", "loft"] },
+  };
+  await renderScreen(BUTTON, { api });
+
+  await pressButton("Remove from Saved");
+
+  expect(await screen.findByText("Remove from Saved?")).toBeOnTheScreen();
 });
 
 test("leads a guest to sign-in", async () => {

@@ -6,7 +6,7 @@ import { pressButton } from "../../../test/interactions";
 import { renderScreen } from "../../../test/renderScreen";
 
 const FILTER = { city: "Austin, TX", types: ["studio"], amenities: ["wifi", "kitchen"] };
-const BUTTON = <SaveSearchButton filter={FILTER} />;
+const BUTTON = <SaveSearchButton search={{ filter: FILTER, placeLabel: null }} />;
 
 test("saves the filter under a suggested name", async () => {
   const createSearch = jest.fn();

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { SavedScreen } from "../../../src/components/saved/SavedScreen";
+import { createAccountStorage } from "../../../src/services/storage/accountStorage";
 import { buildSavedSearch } from "../../../test/factories/saved";
 import { pressButton } from "../../../test/interactions";
 import { renderScreen } from "../../../test/renderScreen";
@@ -35,6 +36,17 @@ test("opens the search in Browse", async () => {
   await pressButton(/^Room for the team/);
 
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith("Tabs", { screen: "Browse" }));
+});
+
+test("opens a radius search with its new matches first", async () => {
+  const filter = { centerLat: 40.7, centerLng: -74, radiusKm: 5 };
+  const { profile } = await renderSearch({ filter, newMatchCount: 3 });
+
+  await pressButton(/3 new spaces/);
+  await screen.findByText("Nothing new");
+
+  const browseSearch = await createAccountStorage(profile.id).readItem("browseSearch");
+  expect(browseSearch).toMatchObject({ filter, sort: "newest" });
 });
 
 test("resets the count of new matches when the search is opened", async () => {

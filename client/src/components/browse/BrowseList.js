@@ -2,7 +2,6 @@ import { useScrollToTop } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { useListingSearch } from "../../hooks/useListingSearch";
 import { sizes, spacing } from "../../theme/theme";
 import { ErrorNotice } from "../shared/ErrorNotice";
 import { PaginatedList } from "../shared/PaginatedList";
@@ -13,8 +12,14 @@ import { NoResults } from "./NoResults";
 import { ResultsHeader } from "./ResultsHeader";
 
 /** The results as cards, with the button that switches to the map. */
-export function BrowseList({ search, summaryQuery, onSearchChange, onListingView, onShowMap }) {
-  const listingsQuery = useListingSearch(search);
+export function BrowseList({
+  search,
+  listingsQuery,
+  summaryQuery,
+  onSearchChange,
+  onListingView,
+  onShowMap,
+}) {
   const isOnline = useIsOnline();
   const listRef = useRef(null);
   useScrollToTop(listRef);

@@ -1,62 +1,65 @@
 import { useCallback, useState } from "react";
-import { StyleSheet } from "react-native";
-import { useSearchSummary } from "../../hooks/useListingSearch";
-import { colors, spacing } from "../../theme/theme";
-import { Banner } from "../shared/Banner";
-import { IconButton } from "../shared/IconButton";
+import { StyleSheet, View } from "react-native";
+import { useListingSearch, useSearchSummary } from "../../hooks/useListingSearch";
+import { colors } from "../../theme/theme";
+import { OfflineBanner } from "../shared/OfflineBanner";
 import { BrowseList } from "./BrowseList";
 import { BrowseMap } from "./map/BrowseMap";
+import { TileErrorBanner } from "./map/TileErrorBanner";
 
-/** The results of `search`, as the list or the map. */
+/** The results of `search`. The map covers the list, which thereby keeps its scroll offset. */
 export function BrowseResults({ search, onSearchChange }) {
-  /** @type {["list" | "map" | "mapFailed", Function]} */
+  /** @type {["list" | "map" | "tileError", Function]} */
   const [viewMode, setViewMode] = useState("list");
   const [viewedListingIds, setViewedListingIds] = useState(() => new Set());
+  const listingsQuery = useListingSearch(search);
   const summaryQuery = useSearchSummary(search.filter);
 
   const markListingViewed = useCallback(
     (listingId) => setViewedListingIds((listingIds) => new Set(listingIds).add(listingId)),
     [],
   );
-  const handleTileError = useCallback(() => setViewMode("mapFailed"), []);
   const showList = () => setViewMode("list");
   const viewProps = { search, summaryQuery, onSearchChange, onListingView: markListingViewed };
 
   // With neither matches nor bounds the map has no position, and the list offers the next step.
   const hasMapPosition = Boolean(search.filter.bounds) || summaryQuery.data?.listingCount !== 0;
-  if (viewMode === "map" && hasMapPosition) {
-    return (
-      <BrowseMap
-        {...viewProps}
-        viewedListingIds={viewedListingIds}
-        onShowList={showList}
-        onTileError={handleTileError}
-      />
-    );
-  }
+  const isMapVisible = viewMode === "map" && hasMapPosition;
+
   return (
-    <>
-      {viewMode === "mapFailed" && (
-        <Banner
-          icon="map"
-          message="The map couldn't load. Showing the list."
-          trailing={
-            <IconButton
-              icon="x"
-              iconSize={18}
-              label="Dismiss notice"
-              color={colors.warning}
-              onPress={showList}
-              style={styles.dismissButton}
-            />
-          }
+    <View style={styles.fill}>
+      <View
+        collapsable={false}
+        accessibilityElementsHidden={isMapVisible}
+        importantForAccessibility={isMapVisible ? "no-hide-descendants" : "auto"}
+        style={styles.fill}
+      >
+        {viewMode === "tileError" ? (
+          <TileErrorBanner onDismiss={showList} />
+        ) : (
+          listingsQuery.data && <OfflineBanner message="Offline. Showing your last results." />
+        )}
+        <BrowseList
+          {...viewProps}
+          listingsQuery={listingsQuery}
+          onShowMap={() => setViewMode("map")}
         />
+      </View>
+      {isMapVisible && (
+        <View style={[StyleSheet.absoluteFill, styles.map]}>
+          <BrowseMap
+            {...viewProps}
+            viewedListingIds={viewedListingIds}
+            onShowList={showList}
+            onTileError={() => setViewMode("tileError")}
+          />
+        </View>
       )}
-      <BrowseList {...viewProps} onShowMap={() => setViewMode("map")} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dismissButton: { marginRight: -spacing.md },
+  fill: { flex: 1 },
+  map: { backgroundColor: colors.page },
 });

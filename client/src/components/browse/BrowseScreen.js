@@ -4,7 +4,6 @@ import { useDeviceLocation } from "../../hooks/useDeviceLocation";
 import { createCurrentLocationArea } from "../../utils/searchFilter/areas";
 import { describeArea } from "../../utils/searchFilter/describeFilter";
 import { removeCriterion, setArea } from "../../utils/searchFilter/searchState";
-import { OfflineBanner } from "../shared/OfflineBanner";
 import { Screen } from "../shared/Screen";
 import { BrowseHeader } from "./BrowseHeader";
 import { BrowseResults } from "./BrowseResults";
@@ -40,7 +39,6 @@ export function BrowseScreen() {
         />
       </BrowseHeader>
       <FilterChips filter={search.filter} onEdit={(criterion) => openSheet("filter", criterion)} />
-      <OfflineBanner message="Offline. Showing your last results." />
       <BrowseResults search={search} onSearchChange={setSearch} />
 
       {sheet.name === "city" && <CitySheet key={sheet.key} {...sheetProps} nearMe={nearMe} />}

@@ -18,8 +18,8 @@ const MAX_SUGGESTION_COUNT = 3;
 /** The state of an area that has no listings at all, with other areas that have some. */
 export function EmptyArea({ search, onSearchChange }) {
   const suggestions = useAreaSuggestions(search);
-  const { filter, placeLabel } = search;
-  const alertButton = <SaveSearchButton filter={filter} placeLabel={placeLabel} variant="button" />;
+  const { filter } = search;
+  const alertButton = <SaveSearchButton search={search} variant="button" />;
 
   if (!hasArea(filter)) {
     return (

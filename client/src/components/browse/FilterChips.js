@@ -11,11 +11,7 @@ import { FILTER_SECTIONS } from "./filters/filterSections";
  * criterion, or null for all of them.
  */
 export function FilterChips({ filter, onEdit }) {
-  const formatters = useFormatters();
-  const radiusChips = filter.radiusKm
-    ? [{ criterion: "area", label: `Within ${formatters.formatDistance(filter.radiusKm)}` }]
-    : [];
-  const activeChips = [...radiusChips, ...listActiveCriteria(filter, formatters)];
+  const activeChips = listActiveCriteria(filter, useFormatters());
   const unusedSections = FILTER_SECTIONS.filter(
     (section) => !activeChips.some((chip) => chip.criterion === section.criterion),
   );

@@ -2,19 +2,19 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { colors, radius, shadows, spacing } from "../../theme/theme";
-import { describeLocation, describeSpace } from "../../utils/listingCardText";
+import { describeLocation, describePriceBasis, describeSpace } from "../../utils/listingCardText";
 import { SaveButton } from "../saved/SaveButton";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
 import { ListingPhoto } from "../shared/ListingPhoto";
 import { ListingBadges } from "./ListingBadges";
-import { ListingHeadline } from "./ListingHeadline";
 import { ListingLink } from "./ListingLink";
+import { ListingPrice } from "./ListingPrice";
 
 export const CARD_PHOTO_ASPECT_RATIO = 16 / 9;
 
-/** A search result. Children appear below the text, outside the pressable area. */
-export const ListingCard = memo(function ListingCard({ listing, onOpen, children }) {
+/** A search result in the list. */
+export const ListingCard = memo(function ListingCard({ listing, onOpen }) {
   const formatters = useFormatters();
 
   return (
@@ -22,7 +22,16 @@ export const ListingCard = memo(function ListingCard({ listing, onOpen, children
       <ListingLink listing={listing} onOpen={onOpen}>
         <ListingPhoto url={listing.thumbnailUrl} style={styles.photo} />
         <View style={styles.text}>
-          <ListingHeadline listing={listing} titleLineCount={2} />
+          <View style={styles.headline}>
+            <AppText variant="subheading" numberOfLines={2}>
+              {listing.title}
+            </AppText>
+            <ListingPrice
+              listing={listing}
+              caption={describePriceBasis(listing, formatters)}
+              style={styles.price}
+            />
+          </View>
           <AppText variant="bodySmall" color={colors.textSecondary}>
             {describeSpace(listing, formatters)}
           </AppText>
@@ -40,10 +49,7 @@ export const ListingCard = memo(function ListingCard({ listing, onOpen, children
         </View>
         <ListingBadges listing={listing} isOverPhoto style={styles.badges} />
       </ListingLink>
-      <View style={styles.saveButton}>
-        <SaveButton listingId={listing.id} variant="floating" />
-      </View>
-      {children}
+      <SaveButton listingId={listing.id} variant="floating" style={styles.saveButton} />
     </View>
   );
 });
@@ -58,6 +64,9 @@ const styles = StyleSheet.create({
   badges: { position: "absolute", top: spacing.md, left: spacing.md, right: 64 },
   saveButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
   text: { gap: 2, padding: spacing.lg, paddingTop: spacing.md },
+  // Reversed, so that a screen reader starts with the title.
+  headline: { flexDirection: "column-reverse", gap: 2 },
+  price: { justifyContent: "space-between" },
   location: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   locationText: { flex: 1 },
 });

@@ -1,38 +1,31 @@
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { colors, spacing } from "../../theme/theme";
-import { describePriceBasis } from "../../utils/listingCardText";
 import { AppText } from "../shared/AppText";
 
-/** "$5,200 / month" with what the price covers beside it, or below it when `stacked`. */
-export function ListingPrice({ listing, stacked = false, showBasis = true, style }) {
-  const formatters = useFormatters();
+/** "$5,200 / month", followed by an optional `caption` that says what the price covers. */
+export function ListingPrice({ listing, caption, style }) {
+  const { formatPrice } = useFormatters();
 
   return (
-    <View style={[!stacked && styles.row, style]}>
+    <View style={[styles.row, style]}>
       <AppText variant="heading" style={styles.price}>
-        {formatters.formatPrice(listing.price)}
+        {formatPrice(listing.price)}
         <AppText variant="bodySmall" color={colors.textSecondary} style={styles.period}>
-          {` / ${listing.pricePeriod}`}
+          {` /\u00a0${listing.pricePeriod}`}
         </AppText>
       </AppText>
-      {showBasis && (
+      {caption ? (
         <AppText variant="caption" color={colors.textSecondary}>
-          {describePriceBasis(listing, formatters)}
+          {caption}
         </AppText>
-      )}
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   price: { fontSize: 20, lineHeight: 26 },
   period: { lineHeight: 26, letterSpacing: 0 },
 });

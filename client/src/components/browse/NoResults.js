@@ -1,5 +1,5 @@
 import { AMENITIES } from "../../utils/listingLabels";
-import { applyRelaxation, clearFilters } from "../../utils/searchFilter/searchState";
+import { applyRelaxation, clearFilters, hasFilters } from "../../utils/searchFilter/searchState";
 import { SaveSearchButton } from "../saved/SaveSearchButton";
 import { Button } from "../shared/Button";
 import { EmptyState } from "../shared/EmptyState";
@@ -28,7 +28,9 @@ function getRelaxationRow({ filter, amenity }) {
 export function NoResults({ search, summaryQuery, onSearchChange }) {
   if (summaryQuery.isLoading) return <BrowseSkeleton />;
   const { isAreaEmpty = false, relaxations = [] } = summaryQuery.data ?? {};
-  if (isAreaEmpty) return <EmptyArea search={search} onSearchChange={onSearchChange} />;
+  if (isAreaEmpty || !hasFilters(search.filter)) {
+    return <EmptyArea search={search} onSearchChange={onSearchChange} />;
+  }
   const hasRelaxations = relaxations.length > 0;
 
   return (
@@ -54,7 +56,7 @@ export function NoResults({ search, summaryQuery, onSearchChange }) {
         </ListGroup>
       )}
       <Button label="Clear filters" onPress={() => onSearchChange(clearFilters(search))} />
-      <SaveSearchButton filter={search.filter} placeLabel={search.placeLabel} variant="button" />
+      <SaveSearchButton search={search} variant="button" />
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { sizes, spacing } from "../../theme/theme";
 import { createOptions } from "../../utils/listingLabels";
@@ -7,26 +7,19 @@ import { SaveSearchButton } from "../saved/SaveSearchButton";
 import { AppText } from "../shared/AppText";
 import { InlineSelect } from "./InlineSelect";
 
-const MIN_WIDTH_FOR_SAVE_LABEL = 375;
 const SORT_OPTIONS = createOptions({ newest: "Newest", price: "Lowest price", size: "Largest" });
 const SORT_OPTIONS_WITH_DISTANCE = [{ value: "distance", label: "Nearest" }, ...SORT_OPTIONS];
 
 /** The result count, "Save search" and the sort. `listingCount` is undefined while it loads. */
 export function ResultsHeader({ search, listingCount, onSearchChange }) {
   const { formatCount } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_SAVE_LABEL;
 
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="subheading" style={styles.count}>
         {listingCount === undefined ? "Spaces" : formatCount(listingCount, "space")}
       </AppText>
-      <SaveSearchButton
-        filter={search.filter}
-        placeLabel={search.placeLabel}
-        variant={isNarrow ? "icon" : "text"}
-      />
+      <SaveSearchButton search={search} />
       <InlineSelect
         title="Sort by"
         options={hasCenter(search.filter) ? SORT_OPTIONS_WITH_DISTANCE : SORT_OPTIONS}
@@ -44,7 +37,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     alignContent: "center",
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
   },
   count: { flexGrow: 1 },
 });

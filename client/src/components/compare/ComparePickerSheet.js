@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { useFormatters } from "../../context/FormattersContext";
 import { colors, spacing } from "../../theme/theme";
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from "../../utils/comparison";
+import { describePrice } from "../../utils/listingCardText";
 import { Button } from "../shared/Button";
 import { FullSheet } from "../shared/FullSheet";
 import { Icon } from "../shared/Icon";
@@ -10,6 +12,7 @@ import { SheetScrollView } from "../shared/SheetScrollView";
 
 /** Lets the user choose which of the saved listings to compare. */
 export function ComparePickerSheet({ visible, cards, favouritesQuery, onCompare, onClose }) {
+  const formatters = useFormatters();
   const [checkedIds, setCheckedIds] = useState([]);
   // A checked listing may have left Saved since the sheet was last open.
   const selectedIds = checkedIds.filter((id) => cards.some((card) => card.id === id));
@@ -27,6 +30,7 @@ export function ComparePickerSheet({ visible, cards, favouritesQuery, onCompare,
         aria-checked={isSelected}
         disabled={nextIds.length > MAX_COMPARED_COUNT}
         listing={card}
+        subtitle={`${describePrice(card, formatters)} · ${card.district}`}
         trailing={
           <Icon
             name={isSelected ? "check-square" : "square"}

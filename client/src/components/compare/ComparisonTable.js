@@ -50,7 +50,13 @@ export function ComparisonTable({ listings }) {
         <Footer>
           <Columns>
             {listings.map((listing) => (
-              <RequestViewingButton key={listing.id} listing={listing} compact />
+              <RequestViewingButton
+                key={listing.id}
+                listing={listing}
+                compact
+                icon={null}
+                accessibilityHint={listing.title}
+              />
             ))}
           </Columns>
         </Footer>
@@ -61,5 +67,5 @@ export function ComparisonTable({ listings }) {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.gutter },
-  notice: { marginTop: spacing.md },
+  notice: { marginTop: spacing.md, marginBottom: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { addPriceBasis } from "../../services/listingPricing";
 import { colors, sizes, spacing } from "../../theme/theme";
 import { describeFooterPrice } from "../../utils/listingDetailText";
@@ -9,6 +10,10 @@ import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { Footer } from "../shared/Footer";
 import { RequestViewingButton } from "../viewings/RequestViewingButton";
+
+// Fits a seven-digit price. Only enlarged text leaves less, and moves the action to a second line.
+const MIN_PRICE_WIDTH = 120;
+const NARROW_BUTTON_PROPS = { compact: true, icon: null };
 
 /** The price and the viewer's main action, which is unknown while `isPartial`. */
 export function DetailFooter({ listing, isPartial }) {
@@ -26,10 +31,11 @@ export function DetailFooter({ listing, isPartial }) {
 
 function FooterPrice({ listing }) {
   const formatters = useFormatters();
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <View accessible style={styles.price}>
-      <ListingPrice listing={listing} showBasis={false} />
+    <View accessible style={[styles.price, { flexBasis: MIN_PRICE_WIDTH * fontScale }]}>
+      <ListingPrice listing={listing} />
       <AppText variant="caption" color={colors.textSecondary}>
         {describeFooterPrice(listing, formatters)}
       </AppText>
@@ -39,18 +45,16 @@ function FooterPrice({ listing }) {
 
 function MainAction({ listing, isPartial }) {
   const navigation = useNavigation();
+  const sizeProps = useIsNarrowScreen() ? NARROW_BUTTON_PROPS : {};
 
-  if (isPartial) return <Button label="Request viewing" variant="booking" disabled />;
-  if (listing.allowedActions.includes("edit")) {
-    return (
-      <Button
-        label="Edit listing"
-        icon="edit-2"
-        onPress={() => navigation.navigate("ListingEditor", { listingId: listing.id })}
-      />
-    );
+  if (isPartial) {
+    return <Button label="Request viewing" variant="booking" disabled {...sizeProps} />;
   }
-  return <RequestViewingButton listing={listing} />;
+  if (listing.allowedActions.includes("edit")) {
+    const openEditor = () => navigation.navigate("ListingEditor", { listingId: listing.id });
+    return <Button label="Edit listing" icon="edit-2" onPress={openEditor} {...sizeProps} />;
+  }
+  return <RequestViewingButton listing={listing} {...sizeProps} />;
 }
 
 const styles = StyleSheet.create({
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     gap: spacing.sm,
   },
   // On a shared line the price takes nearly all spare width; on its own, the action fills it.

@@ -6,7 +6,7 @@ import { Notice } from "../shared/Notice";
 import { QueryContent } from "../shared/QueryContent";
 import { Screen } from "../shared/Screen";
 import { ScreenHeader } from "../shared/ScreenHeader";
-import { DetailSkeleton } from "./DetailSkeleton";
+import { DetailSkeleton, ListingSkeleton } from "./DetailSkeleton";
 import { ListingDetailView } from "./ListingDetailView";
 
 /** Opens at once from `card`, a search result, and fills in the rest when the listing loads. */
@@ -28,13 +28,11 @@ export function ListingDetailScreen({ navigation, route }) {
       </StatusScreen>
     );
   }
-  if (query.data) {
-    return <ListingDetailView key={listingId} listing={{ ...card, ...query.data }} />;
-  }
+  if (query.data) return <ListingDetailView listing={{ ...card, ...query.data }} />;
+  // A deep link's query string can set `card` to any text.
   if (card?.id === listingId) {
     return (
       <ListingDetailView
-        key={listingId}
         listing={toPartialListing(card)}
         detailsFallback={<DetailsStatus query={query} />}
       />
@@ -42,7 +40,7 @@ export function ListingDetailScreen({ navigation, route }) {
   }
   return (
     <StatusScreen>
-      <QueryContent query={query} skeleton={<DetailSkeleton includesSummary />} />
+      <QueryContent query={query} skeleton={<ListingSkeleton />} />
     </StatusScreen>
   );
 }

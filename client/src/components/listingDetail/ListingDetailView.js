@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../theme/theme";
 import { CallButton } from "../chat/CallButton";
 import { ChatButton } from "../chat/ChatButton";
+import { Banner } from "../shared/Banner";
 import { OfflineBanner } from "../shared/OfflineBanner";
 import { Screen } from "../shared/Screen";
 import { DetailFooter } from "./DetailFooter";
@@ -40,6 +41,9 @@ export function ListingDetailView({ listing, detailsFallback }) {
         />
         <SafetyLinks listing={listing} />
       </ScrollView>
+      {listing.status !== "verified" && (
+        <Banner icon="eye-off" message="This listing isn't shown in Browse." />
+      )}
       <OfflineBanner message="Offline. Reconnect to send requests." />
       <DetailFooter listing={listing} isPartial={Boolean(detailsFallback)} />
     </Screen>

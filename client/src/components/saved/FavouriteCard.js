@@ -2,12 +2,13 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { colors, sizes, spacing } from "../../theme/theme";
+import { CompactListing } from "../browse/CompactListing";
+import { ListingLink } from "../browse/ListingLink";
 import { AppText } from "../shared/AppText";
 import { Badge } from "../shared/Badge";
 import { Card } from "../shared/Card";
 import { Icon } from "../shared/Icon";
 import { Touchable } from "../shared/Touchable";
-import { FavouriteSummary } from "./FavouriteSummary";
 import { SaveButton } from "./SaveButton";
 
 const PRICE_CHANGE_BADGES = {
@@ -20,7 +21,15 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite, onEditNote
 
   return (
     <Card style={styles.card}>
-      <FavouriteSummary favourite={favourite} />
+      {card ? (
+        <ListingLink listing={card} style={styles.summary}>
+          <CompactListing listing={card} />
+        </ListingLink>
+      ) : (
+        <View accessible style={styles.summary}>
+          <CompactListing listing={listing} />
+        </View>
+      )}
       {/* An unavailable listing cannot be saved again. */}
       <SaveButton
         listingId={listing.id}
@@ -67,6 +76,7 @@ function PriceChange({ direction, savedPrice }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
+  summary: { padding: spacing.md },
   saveButton: { position: "absolute", top: spacing.xs, right: spacing.xs },
   priceChange: {
     flexDirection: "row",

@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import { useFavourites } from "../../hooks/useFavourites";
 import { CompareFooter } from "../compare/CompareFooter";
 import { EmptyState } from "../shared/EmptyState";
+import { OfflineBanner } from "../shared/OfflineBanner";
 import { PaginatedList } from "../shared/PaginatedList";
 import { FavouriteCard } from "./FavouriteCard";
 import { NoteSheet } from "./NoteSheet";
@@ -23,6 +24,7 @@ export function FavouriteList() {
 
   return (
     <>
+      {query.data && <OfflineBanner />}
       <PaginatedList
         query={query}
         keyExtractor={getListingId}

@@ -1,14 +1,14 @@
 import { useConfirm } from "../../context/ConfirmContext";
 import { useDevice } from "../../context/DeviceContext";
 import { useSnackbar } from "../../context/SnackbarContext";
-import { useCachedNoteLookup, useIsFavourite, useSetFavourite } from "../../hooks/useFavourites";
+import { useIsFavourite, useNoteCheck, useSetFavourite } from "../../hooks/useFavourites";
 import { useRequireOnline } from "../../hooks/useRequireOnline";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { HeartButton } from "./HeartButton";
 
 const NOTE_DELETION_DIALOG = {
   title: "Remove from Saved?",
-  message: "Your note on this space will be deleted too.",
+  message: "Any note you wrote on this space will be deleted too.",
   confirmLabel: "Remove",
   destructive: true,
 };
@@ -25,7 +25,7 @@ export function SaveButton({ listingId, variant = "floating", offersUndo = false
   const requireSignIn = useRequireSignIn();
   const isFavourite = useIsFavourite(listingId);
   const setFavourite = useSetFavourite();
-  const findCachedNote = useCachedNoteLookup();
+  const mayHaveNote = useNoteCheck();
 
   function saveListing() {
     playHaptic("selection");
@@ -33,11 +33,11 @@ export function SaveButton({ listingId, variant = "floating", offersUndo = false
   }
 
   async function removeListing() {
-    const hasNote = Boolean(findCachedNote(listingId));
-    if (hasNote && !(await confirm(NOTE_DELETION_DIALOG))) return;
+    const needsConfirmation = mayHaveNote(listingId);
+    if (needsConfirmation && !(await confirm(NOTE_DELETION_DIALOG))) return;
     playHaptic("selection");
     setFavourite({ listingId, isFavourite: false });
-    if (offersUndo && !hasNote) {
+    if (offersUndo && !needsConfirmation) {
       showSnackbar("Removed from Saved.", { actionLabel: "Undo", onAction: saveListing });
     }
   }

@@ -2,27 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useDevice } from "../../context/DeviceContext";
 import { useSnackbar } from "../../context/SnackbarContext";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { useRequireOnline } from "../../hooks/useRequireOnline";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { useCreateSavedSearch, useSavedSearches } from "../../hooks/useSavedSearches";
-import { colors } from "../../theme/theme";
 import { getFilterKey, suggestSearchName } from "../../utils/savedSearches";
 import { Button } from "../shared/Button";
-import { IconButton } from "../shared/IconButton";
 import { TextButton } from "../shared/TextButton";
 import { SearchNameSheet } from "./SearchNameSheet";
 
-const BUTTONS_BY_VARIANT = {
-  text: TextButton,
-  icon: (props) => <IconButton color={colors.primary} iconSize={20} {...props} />,
-  button: (props) => <Button variant="secondary" {...props} />,
-};
-
-/**
- * Saves `filter`, which has the shape of the API's SearchFilter. `variant` is text or icon, for a
- * result header, or button, for an empty state.
- */
-export function SaveSearchButton({ filter, placeLabel = null, variant = "text" }) {
+/** Saves Browse's `search`. `variant` is text, for a result header, or button, for an empty state. */
+export function SaveSearchButton({ search: { filter, placeLabel }, variant = "text" }) {
   const navigation = useNavigation();
   const { playHaptic } = useDevice();
   const showSnackbar = useSnackbar();
@@ -33,7 +23,7 @@ export function SaveSearchButton({ filter, placeLabel = null, variant = "text" }
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const filterKey = getFilterKey(filter);
-  const isSaved = savedSearches.some((search) => getFilterKey(search.filter) === filterKey);
+  const isSaved = savedSearches.some((entry) => getFilterKey(entry.filter) === filterKey);
 
   const openSheet = () => requireOnline(() => requireSignIn(() => setIsSheetVisible(true)));
   const openSavedSearches = () => navigation.navigate("Saved", { section: "searches" });
@@ -47,15 +37,15 @@ export function SaveSearchButton({ filter, placeLabel = null, variant = "text" }
     });
   }
 
-  const VariantButton = BUTTONS_BY_VARIANT[variant];
-  const saveLabel = variant === "button" ? "Tell me when one is listed" : "Save search";
-  const buttonProps = isSaved
-    ? { icon: "check", label: "Search saved", onPress: openSavedSearches }
-    : { icon: "bell", label: saveLabel, onPress: openSheet };
+  const SaveControl = variant === "button" ? AlertButton : HeaderButton;
 
   return (
     <>
-      <VariantButton {...buttonProps} />
+      <SaveControl
+        isSaved={isSaved}
+        icon={isSaved ? "check" : "bell"}
+        onPress={isSaved ? openSavedSearches : openSheet}
+      />
       <SearchNameSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -70,5 +60,19 @@ export function SaveSearchButton({ filter, placeLabel = null, variant = "text" }
         }
       />
     </>
+  );
+}
+
+function AlertButton({ isSaved, ...buttonProps }) {
+  const label = isSaved ? "Search saved" : "Tell me when one is listed";
+  return <Button variant="secondary" label={label} {...buttonProps} />;
+}
+
+function HeaderButton({ isSaved, ...buttonProps }) {
+  const isNarrow = useIsNarrowScreen();
+  const label = isSaved ? "Search saved" : "Save search";
+  const shortLabel = isSaved ? "Saved" : "Save";
+  return (
+    <TextButton label={isNarrow ? shortLabel : label} accessibilityLabel={label} {...buttonProps} />
   );
 }

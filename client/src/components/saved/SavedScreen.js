@@ -1,6 +1,5 @@
 import { useAuth } from "../../context/AuthContext";
 import { useUpdatedSearchCount } from "../../hooks/useSavedSearches";
-import { OfflineBanner } from "../shared/OfflineBanner";
 import { Screen } from "../shared/Screen";
 import { ScreenHeader } from "../shared/ScreenHeader";
 import { SegmentedControl } from "../shared/SegmentedControl";
@@ -43,7 +42,6 @@ export function SavedScreen({ navigation, route }) {
           onChange={(nextSection) => navigation.setParams({ section: nextSection })}
         />
       </ScreenHeader>
-      <OfflineBanner />
       {section === "spaces" ? <FavouriteList /> : <SavedSearchList />}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSavedSearches } from "../../hooks/useSavedSearches";
 import { EmptyState } from "../shared/EmptyState";
+import { OfflineBanner } from "../shared/OfflineBanner";
 import { QueryContent } from "../shared/QueryContent";
 import { ScreenScrollView } from "../shared/ScreenScrollView";
 import { SavedSearchCard } from "./SavedSearchCard";
@@ -30,5 +31,10 @@ export function SavedSearchList() {
     );
   }
 
-  return <QueryContent query={query}>{renderSearches}</QueryContent>;
+  return (
+    <>
+      {query.data && <OfflineBanner />}
+      <QueryContent query={query}>{renderSearches}</QueryContent>
+    </>
+  );
 }

@@ -2,5 +2,12 @@ import { ListingDetailScreen } from "../../components/listingDetail/ListingDetai
 
 /** @type {import("../routes").Feature} */
 export const listingDetailFeature = {
-  screens: [{ name: "ListingDetail", component: ListingDetailScreen, path: "listings/:listingId" }],
+  screens: [
+    {
+      name: "ListingDetail",
+      component: ListingDetailScreen,
+      path: "listings/:listingId",
+      getId: ({ params }) => params.listingId,
+    },
+  ],
 };

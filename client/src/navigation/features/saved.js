@@ -1,6 +1,6 @@
 import { CompareScreen } from "../../components/compare/CompareScreen";
+import { SavedDataLoader } from "../../components/saved/SavedDataLoader";
 import { SavedScreen } from "../../components/saved/SavedScreen";
-import { SavedSearchAlertListener } from "../../components/saved/SavedSearchAlertListener";
 import { SavedSearchLinkScreen } from "../../components/saved/SavedSearchLinkScreen";
 import { useUpdatedSearchCount } from "../../hooks/useSavedSearches";
 
@@ -21,5 +21,5 @@ export const savedFeature = {
       path: "saved-searches/:savedSearchId",
     },
   ],
-  Overlay: SavedSearchAlertListener,
+  Overlay: SavedDataLoader,
 };

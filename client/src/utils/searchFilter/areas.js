@@ -32,14 +32,17 @@ export function createCurrentLocationArea({ lat, lng }) {
 
 const normalizeName = (name) => name.toLowerCase().replace(/[\s.,]/g, "");
 
-/** Returns the first of `places` that `text` names in full, as opposed to by a prefix. */
-export function findNamedPlace(places, text) {
-  const name = normalizeName(text);
-  return places.find((place) =>
-    place.kind === "postal_code"
-      ? name.startsWith(normalizeName(place.postalCode))
-      : [place.label, place.label.split(",")[0]].map(normalizeName).includes(name),
+/**
+ * Returns the best of the server's matches for `text`, unless `text` is only the start of its name.
+ * "NYC" and "Portland Maine" name a place; "port" does not.
+ */
+export function findNamedPlace([place], text) {
+  if (!place) return null;
+  const name = normalizeName(
+    place.kind === "postal_code" ? place.postalCode : place.label.split(",")[0],
   );
+  const typedName = normalizeName(text);
+  return name !== typedName && name.startsWith(typedName) ? null : place;
 }
 
 /** Returns the overlap of two bounds; null if there is none or either crosses the antimeridian. */

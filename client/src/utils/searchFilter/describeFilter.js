@@ -1,7 +1,7 @@
 import { formatCalendarDate } from "../dates";
 import { AMENITIES, LISTING_TYPE_LABELS } from "../listingLabels";
 import { CURRENT_LOCATION_LABEL } from "./areas";
-import { DEFAULT_PRICE_PERIOD, hasCenter } from "./searchState";
+import { getPricePeriod, hasCenter } from "./searchState";
 
 function describeRange(minimum, maximum, formatBound) {
   if (minimum === undefined && maximum === undefined) return null;
@@ -16,24 +16,18 @@ function describeTypes([firstType, ...otherTypes]) {
 }
 
 /**
- * Labels each active criterion, apart from the area and the keyword. Each amenity is one entry.
+ * Labels each active criterion, apart from city, bounds and keyword. Each amenity is one entry.
  *
  * @returns {{criterion: string, label: string}[]}
  */
-export function listActiveCriteria(filter, { formatPrice, formatSize }) {
-  const {
-    types,
-    capacityMin,
-    amenities = [],
-    furnished,
-    availableBy,
-    pricePeriod = DEFAULT_PRICE_PERIOD,
-  } = filter;
+export function listActiveCriteria(filter, { formatDistance, formatPrice, formatSize }) {
+  const { radiusKm, types, capacityMin, amenities = [], furnished, availableBy } = filter;
   const priceRange = describeRange(filter.priceMin, filter.priceMax, formatPrice);
 
   return [
+    ["area", radiusKm && `Within ${formatDistance(radiusKm)}`],
     ["types", types?.length > 0 && describeTypes(types)],
-    ["price", priceRange && `${priceRange} / ${pricePeriod}`],
+    ["price", priceRange && `${priceRange} / ${getPricePeriod(filter)}`],
     ["capacityMin", capacityMin && `${capacityMin}+ people`],
     ...amenities.map((amenity) => ["amenities", AMENITIES[amenity].label]),
     ["size", describeRange(filter.sizeMin, filter.sizeMax, formatSize)],
@@ -44,7 +38,7 @@ export function listActiveCriteria(filter, { formatPrice, formatSize }) {
     .map(([criterion, label]) => ({ criterion, label }));
 }
 
-/** One line for everything but the area: "“loft” · 8+ people · Pet friendly". */
+/** One line for what `describeArea` omits: "“loft” · 8+ people · Pet friendly". */
 export function describeFilter(filter, formatters) {
   const labels = listActiveCriteria(filter, formatters).map(({ label }) => label);
   if (filter.q) labels.unshift(`“${filter.q}”`);

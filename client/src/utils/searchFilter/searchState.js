@@ -25,9 +25,19 @@ const FIELDS_BY_CRITERION = {
 
 const isSet = (value) => value !== null && value !== undefined && value.length !== 0;
 
+const isAreaField = (field) => FIELDS_BY_CRITERION.area.includes(field);
+
 export const hasCenter = (filter) => filter.centerLat !== undefined;
 
-export const hasArea = (filter) => FIELDS_BY_CRITERION.area.some((field) => field in filter);
+export const hasArea = (filter) => Object.keys(filter).some(isAreaField);
+
+/** Whether `filter` has a field that `clearFilters` removes. */
+export const hasFilters = (filter) => !Object.keys(filter).every(isAreaField);
+
+/** The server applies the price period only together with a bound. */
+export const hasPriceBound = (filter) => "priceMin" in filter || "priceMax" in filter;
+
+export const getPricePeriod = (filter) => filter.pricePeriod ?? DEFAULT_PRICE_PERIOD;
 
 /** Merges `changes` into the filter. Null, empty text and an empty array remove a field. */
 export function updateFilter(search, changes) {
@@ -71,9 +81,7 @@ export function applyRelaxation(search, relaxation) {
 
 /** Removes every criterion except the area. */
 export function clearFilters(search) {
-  const fields = Object.keys(search.filter).filter(
-    (field) => !FIELDS_BY_CRITERION.area.includes(field),
-  );
+  const fields = Object.keys(search.filter).filter((field) => !isAreaField(field));
   return removeFields(search, fields);
 }
 

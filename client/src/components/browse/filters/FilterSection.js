@@ -6,12 +6,16 @@ import { AppText } from "../../shared/AppText";
 export function FilterSection({ title, control, children }) {
   return (
     <View style={styles.section}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="subheading">
-          {title}
-        </AppText>
-        {control}
-      </View>
+      {title ? (
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="subheading">
+            {title}
+          </AppText>
+          {control}
+        </View>
+      ) : (
+        control
+      )}
       {children}
     </View>
   );

@@ -41,6 +41,7 @@ export function FilterSheet({ visible, onClose, search, onSearchChange, criterio
     previewQuery,
     onFilterChange: (changes) => setDraft((current) => updateFilter(current, changes)),
     onAreaChange: (area) => setDraft((current) => setArea(current, area)),
+    onRadiusRemove: () => setDraft((current) => removeRadius(current, search)),
   };
 
   function applyDraft() {
@@ -53,7 +54,7 @@ export function FilterSheet({ visible, onClose, search, onSearchChange, criterio
       <Button
         label="Reset"
         variant="secondary"
-        onPress={() => setDraft(resetDraft(draft, criterion))}
+        onPress={() => setDraft(resetDraft(draft, search, criterion))}
       />
       <ApplyButton
         isValid={isFilterValid(draft.filter)}
@@ -65,9 +66,9 @@ export function FilterSheet({ visible, onClose, search, onSearchChange, criterio
   const sheetProps = { visible, onClose, footer };
 
   if (criterion) {
-    const { label, Section } = FILTER_SECTIONS.find((section) => section.criterion === criterion);
+    const { title, Section } = FILTER_SECTIONS.find((section) => section.criterion === criterion);
     return (
-      <Sheet title={label} {...sheetProps}>
+      <Sheet title={title} {...sheetProps}>
         <Section {...sectionProps} />
       </Sheet>
     );
@@ -79,21 +80,28 @@ export function FilterSheet({ visible, onClose, search, onSearchChange, criterio
   );
 }
 
-/** Resets what the sheet shows. It shows a radius, but neither a city nor a map area. */
-function resetDraft(draft, criterion) {
-  const withoutRadius = hasCenter(draft.filter) ? removeCriterion(draft, "area") : draft;
-  if (criterion === "area") return withoutRadius;
-  return criterion ? removeCriterion(draft, criterion) : clearFilters(withoutRadius);
+/** Removes the draft's radius, and restores the city or map area of `search` that it replaced. */
+function removeRadius(draft, search) {
+  if (!hasCenter(draft.filter)) return draft;
+  const { city, bounds } = search.filter;
+  return setArea({ ...draft, sort: search.sort }, { city, bounds });
+}
+
+/** Resets what the sheet shows, which excludes the city, the map area and the keyword. */
+function resetDraft(draft, search, criterion) {
+  if (criterion === "area") return removeRadius(draft, search);
+  if (criterion) return removeCriterion(draft, criterion);
+  return updateFilter(clearFilters(removeRadius(draft, search)), { q: search.filter.q });
 }
 
 function AllSections(sectionProps) {
   return (
     <SheetScrollView bottomOffset={KEYBOARD_BOTTOM_OFFSET}>
       <View style={styles.sections}>
-        {FILTER_SECTIONS.map(({ criterion, Section }, index) => (
+        {FILTER_SECTIONS.map(({ criterion, title, Section }, index) => (
           <Fragment key={criterion}>
             {index > 0 && <Divider />}
-            <Section {...sectionProps} />
+            <Section title={title} {...sectionProps} />
           </Fragment>
         ))}
       </View>

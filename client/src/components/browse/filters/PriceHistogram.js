@@ -37,19 +37,10 @@ export function PriceHistogram({ histogram, priceMin = 0, priceMax = Infinity })
     >
       <View style={styles.bars}>
         {buckets.map((bucket) => (
-          <View
+          <Bar
             key={bucket.priceMin}
-            style={[
-              styles.bar,
-              {
-                height:
-                  BAR_MIN_HEIGHT +
-                  ((BAR_MAX_HEIGHT - BAR_MIN_HEIGHT) * bucket.listingCount) / largestCount,
-              },
-              bucket.listingCount > 0 &&
-                isBucketInRange(bucket, priceMin, priceMax) &&
-                styles.highlightedBar,
-            ]}
+            heightRatio={bucket.listingCount / largestCount}
+            isInRange={isBucketInRange(bucket, priceMin, priceMax)}
           />
         ))}
       </View>
@@ -63,6 +54,12 @@ export function PriceHistogram({ histogram, priceMin = 0, priceMax = Infinity })
       </View>
     </View>
   );
+}
+
+function Bar({ heightRatio, isInRange }) {
+  const height = BAR_MIN_HEIGHT + (BAR_MAX_HEIGHT - BAR_MIN_HEIGHT) * heightRatio;
+  const isHighlighted = isInRange && heightRatio > 0;
+  return <View style={[styles.bar, { height }, isHighlighted && styles.highlightedBar]} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../../context/FormattersContext";
 import { ENUMS } from "../../../services/api/constants";
 import { spacing } from "../../../theme/theme";
-import { DEFAULT_PRICE_PERIOD } from "../../../utils/searchFilter/searchState";
+import {
+  DEFAULT_PRICE_PERIOD,
+  getPricePeriod,
+  hasPriceBound,
+} from "../../../utils/searchFilter/searchState";
 import { Skeleton } from "../../shared/Skeleton";
 import { InlineSelect } from "../InlineSelect";
 import { FilterSection } from "./FilterSection";
@@ -14,9 +18,11 @@ const PERIOD_OPTIONS = ENUMS.PricePeriod.map((period) => ({
   label: `Per ${period}`,
 }));
 
-export function PriceSection({ draft, errors, previewQuery, onFilterChange }) {
+export function PriceSection({ title, draft, errors, previewQuery, onFilterChange }) {
   const { currencySymbol } = useFormatters();
-  const { priceMin, priceMax, pricePeriod = DEFAULT_PRICE_PERIOD } = draft.filter;
+  const { priceMin, priceMax } = draft.filter;
+  const pricePeriod = getPricePeriod(draft.filter);
+  const isPeriodIgnored = pricePeriod !== DEFAULT_PRICE_PERIOD && !hasPriceBound(draft.filter);
   const histogram = previewQuery.data?.priceHistogram;
 
   const periodSelect = (
@@ -31,7 +37,7 @@ export function PriceSection({ draft, errors, previewQuery, onFilterChange }) {
   );
 
   return (
-    <FilterSection title="Price range" control={periodSelect}>
+    <FilterSection title={title} control={periodSelect}>
       {previewQuery.isLoading && <Skeleton height={HISTOGRAM_HEIGHT} />}
       {histogram && (
         <PriceHistogram histogram={histogram} priceMin={priceMin} priceMax={priceMax} />
@@ -41,6 +47,9 @@ export function PriceSection({ draft, errors, previewQuery, onFilterChange }) {
         prefix={currencySymbol}
         minimum={priceMin}
         maximum={priceMax}
+        hint={
+          isPeriodIgnored ? `Enter a price to see only spaces priced by the ${pricePeriod}.` : null
+        }
         error={errors.price}
         onMinimumChange={(price) => onFilterChange({ priceMin: price })}
         onMaximumChange={(price) => onFilterChange({ priceMax: price })}

@@ -4,18 +4,19 @@ import { AppText } from "../../shared/AppText";
 import { Field } from "../../shared/Field";
 import { NumberField } from "../../shared/NumberField";
 
-/** The minimum and maximum of one quantity, with one error below both. */
+/** The minimum and maximum of one quantity, with one hint or error below both. */
 export function RangeFields({
   quantityName,
   minimum,
   maximum,
+  hint,
   error,
   onMinimumChange,
   onMaximumChange,
   ...fieldProps
 }) {
   return (
-    <Field error={error}>
+    <Field hint={hint} error={error}>
       <View style={styles.row}>
         <NumberField
           accessibilityLabel={`Minimum ${quantityName}`}

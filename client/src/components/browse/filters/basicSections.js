@@ -16,9 +16,9 @@ const FURNISHED_OPTIONS = [
   { value: false, label: "No" },
 ];
 
-export function TypeSection({ draft, onFilterChange }) {
+export function TypeSection({ title, draft, onFilterChange }) {
   return (
-    <FilterSection title="Space type">
+    <FilterSection title={title}>
       <ChipGroup
         multiple
         accessibilityLabel="Space type"
@@ -42,7 +42,7 @@ export function CapacitySection({ draft, onFilterChange }) {
   );
 }
 
-export function FurnishedSection({ draft, onFilterChange }) {
+export function FurnishedSection({ title, draft, onFilterChange }) {
   const control = (
     <SegmentedControl
       role="radio"
@@ -53,12 +53,12 @@ export function FurnishedSection({ draft, onFilterChange }) {
       style={styles.furnishedControl}
     />
   );
-  return <FilterSection title="Furnished" control={control} />;
+  return <FilterSection title={title} control={control} />;
 }
 
-export function AmenitySection({ draft, onFilterChange }) {
+export function AmenitySection({ title, draft, onFilterChange }) {
   return (
-    <FilterSection title="Must-have amenities">
+    <FilterSection title={title}>
       <ChipGroup
         multiple
         accessibilityLabel="Amenities"
@@ -70,11 +70,11 @@ export function AmenitySection({ draft, onFilterChange }) {
   );
 }
 
-export function SizeSection({ draft, errors, onFilterChange }) {
+export function SizeSection({ title, draft, errors, onFilterChange }) {
   const { sizeUnit, convertFromSqm, convertToSqm } = useFormatters();
 
   return (
-    <FilterSection title="Size range">
+    <FilterSection title={title}>
       <RangeFields
         quantityName="size"
         integer
@@ -89,9 +89,9 @@ export function SizeSection({ draft, errors, onFilterChange }) {
   );
 }
 
-export function AvailabilitySection({ draft, onFilterChange }) {
+export function AvailabilitySection({ title, draft, onFilterChange }) {
   return (
-    <FilterSection title="Available by">
+    <FilterSection title={title}>
       <DateField
         accessibilityLabel="Available by"
         placeholder="Any date"

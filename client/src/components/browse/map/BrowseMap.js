@@ -1,43 +1,47 @@
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { padBounds } from "../../../services/device/maps/mapGeometry";
 import { spacing } from "../../../theme/theme";
+import { isDeepEqual } from "../../../utils/isDeepEqual";
 import { QueryContent } from "../../shared/QueryContent";
 import { Skeleton } from "../../shared/Skeleton";
 import { SkeletonGroup } from "../../shared/SkeletonGroup";
 import { FloatingButton } from "../FloatingButton";
 import { ResultsMap } from "./ResultsMap";
 
-/** The map view, shown once its position is known: the search's bounds, or its matches' extent. */
-export function BrowseMap({ search, summaryQuery, onShowList, ...mapProps }) {
-  const summary = summaryQuery.data;
-  const searchBounds = search.filter.bounds ?? (summary?.bounds && padBounds(summary.bounds));
+/** The map view, shown once its position is known. */
+export function BrowseMap(mapProps) {
+  const { search, summaryQuery, onShowList } = mapProps;
+  const searchBounds = useSearchBounds(search.filter, summaryQuery.data);
 
-  if (searchBounds) {
-    return (
-      <ResultsMap
-        search={search}
-        searchBounds={searchBounds}
-        listingCount={summary?.listingCount}
-        onShowList={onShowList}
-        {...mapProps}
-      />
-    );
-  }
+  if (searchBounds) return <ResultsMap {...mapProps} searchBounds={searchBounds} />;
+
   const skeleton = (
-    <SkeletonGroup style={styles.fill}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height="100%" borderRadius={0} />
     </SkeletonGroup>
   );
   return (
-    <View style={styles.fill}>
+    <>
       <QueryContent query={summaryQuery} skeleton={skeleton}>
         {() => skeleton}
       </QueryContent>
       <FloatingButton icon="list" label="List" bottom={spacing.lg} onPress={onShowList} />
-    </View>
+    </>
   );
 }
 
+/**
+ * Returns the filter's bounds, or the extent of its matches. The previous value remains while
+ * `summary` loads, so that a filter change does not remount the native map.
+ */
+function useSearchBounds(filter, summary) {
+  const currentBounds = filter.bounds ?? (summary?.bounds && padBounds(summary.bounds));
+  const [bounds, setBounds] = useState(currentBounds);
+  if (currentBounds && !isDeepEqual(currentBounds, bounds)) setBounds(currentBounds);
+  return bounds;
+}
+
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  skeleton: { flex: 1 },
 });

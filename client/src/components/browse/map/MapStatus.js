@@ -4,23 +4,24 @@ import { colors, radius, shadows, spacing } from "../../../theme/theme";
 import { AppText } from "../../shared/AppText";
 import { ErrorNotice } from "../../shared/ErrorNotice";
 
-/** The result count at the top of the map, or the error of its request. */
-export function MapStatus({ mapQuery, listingCount }) {
+/** The result count at the top of the map, or the error of either request. */
+export function MapStatus({ mapQuery, summaryQuery }) {
   const { formatCount } = useFormatters();
+  const failedQueries = [mapQuery, summaryQuery].filter((query) => query.isError);
 
   function getStatusText() {
-    if (listingCount === undefined || mapQuery.isPending || mapQuery.isPlaceholderData) {
-      return "Searching…";
-    }
-    if (listingCount === 0) return "No spaces here. Move the map or zoom out.";
-    return formatCount(listingCount, "space");
+    const summary = summaryQuery.data;
+    if (!summary || mapQuery.isPending || mapQuery.isPlaceholderData) return "Searching…";
+    if (summary.isAreaEmpty) return "No spaces here. Move the map or zoom out.";
+    if (summary.listingCount === 0) return "No spaces here match these filters.";
+    return formatCount(summary.listingCount, "space");
   }
 
-  if (mapQuery.isError) {
+  if (failedQueries.length > 0) {
     return (
       <ErrorNotice
-        error={mapQuery.error}
-        onRetry={() => mapQuery.refetch()}
+        error={failedQueries[0].error}
+        onRetry={() => failedQueries.forEach((query) => query.refetch())}
         style={[styles.anchor, shadows.floating]}
       />
     );

@@ -1,7 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { StyleSheet } from "react-native";
 import { useFormatters } from "../../../context/FormattersContext";
-import { useAndroidBack } from "../../../hooks/useAndroidBack";
 import { useMarkerListings } from "../../../hooks/useListingSearch";
 import { colors, radius, shadows, spacing } from "../../../theme/theme";
 import { flattenPages } from "../../../utils/pagination";
@@ -17,7 +16,6 @@ import { MarkerCard, MarkerCardSkeleton } from "./MarkerCard";
 export function MarkerSheet({ filter, selection, onListingView, onHeightChange, onClose }) {
   const { formatCount } = useFormatters();
   const query = useMarkerListings(filter, selection.bounds);
-  useAndroidBack(true, onClose);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();

@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDevice } from "../../../context/DeviceContext";
 import { useFormatters } from "../../../context/FormattersContext";
+import { useAndroidBack } from "../../../hooks/useAndroidBack";
 import { useListingMap } from "../../../hooks/useListingSearch";
 import { LIMITS } from "../../../services/api/constants";
 import { spacing } from "../../../theme/theme";
@@ -19,7 +20,7 @@ const NO_MARKERS = [];
 export function ResultsMap({
   search,
   searchBounds,
-  listingCount,
+  summaryQuery,
   viewedListingIds,
   onListingView,
   onSearchChange,
@@ -30,9 +31,11 @@ export function ResultsMap({
   const [viewport, setViewport] = useFilterScopedState(search.filter);
   const [selection, setSelection] = useFilterScopedState(search.filter);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const clearSelection = () => setSelection(null);
+  useAndroidBack(true, selection ? clearSelection : onShowList);
 
   // Server clusters are refined for each viewport; a smaller result is loaded whole, once.
-  const isClustered = listingCount > LIMITS.ListingMap.pins.maxItems;
+  const isClustered = summaryQuery.data?.listingCount > LIMITS.ListingMap.pins.maxItems;
   const visibleBounds = isClustered && viewport ? intersectBounds(viewport, searchBounds) : null;
   const mapQuery = useListingMap(search.filter, visibleBounds ?? searchBounds);
   const pins = useLabelledPins(mapQuery.data?.pins ?? NO_MARKERS);
@@ -62,7 +65,7 @@ export function ResultsMap({
         onColocatedPress={setSelection}
         onClusterZoom={setViewport}
         onBoundsChange={setViewport}
-        onMapPress={() => setSelection(null)}
+        onMapPress={clearSelection}
         onTileError={onTileError}
       />
       {viewport && !mapQuery.isError ? (
@@ -74,7 +77,7 @@ export function ResultsMap({
           onPress={searchViewport}
         />
       ) : (
-        <MapStatus mapQuery={mapQuery} listingCount={listingCount} />
+        <MapStatus mapQuery={mapQuery} summaryQuery={summaryQuery} />
       )}
       <FloatingButton
         icon="list"
@@ -88,7 +91,7 @@ export function ResultsMap({
           selection={selection}
           onListingView={onListingView}
           onHeightChange={setSheetHeight}
-          onClose={() => setSelection(null)}
+          onClose={clearSelection}
         />
       )}
     </View>

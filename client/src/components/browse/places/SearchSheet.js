@@ -22,31 +22,40 @@ const createKeywordChoice = (keyword) => ({ label: `“${keyword}”`, keyword }
 export function SearchSheet({ visible, onClose, search, onSearchChange, nearMe }) {
   const [text, setText] = useState(search.filter.q ?? "");
   const { recentSearches, addRecentSearch, clearRecentSearches } = useRecentSearches();
-  const lookUpNamedPlace = useNamedPlaceLookup();
+  const placeLookup = useNamedPlaceLookup();
   const keyword = text.trim();
+
+  function closeSheet() {
+    // A lookup that is still pending must not replace a later choice.
+    placeLookup.reset();
+    onClose();
+  }
 
   // The field held the previous keyword, so a place that replaces its text also removes it.
   function applyChoice(choice) {
     const nextSearch = updateFilter(search, { q: choice.keyword });
     onSearchChange(choice.area ? setArea(nextSearch, choice.area) : nextSearch);
     addRecentSearch(choice);
-    onClose();
+    closeSheet();
   }
 
-  async function submitText() {
+  function submitText() {
     if (keyword === "") {
       onSearchChange(updateFilter(search, { q: null }));
-      onClose();
+      closeSheet();
       return;
     }
-    const place = await lookUpNamedPlace(keyword);
-    applyChoice(place ? createPlaceChoice(place) : createKeywordChoice(keyword));
+    // A failed lookup has no place either, and becomes a keyword search.
+    placeLookup.mutate(keyword, {
+      onSettled: (place) =>
+        applyChoice(place ? createPlaceChoice(place) : createKeywordChoice(keyword)),
+    });
   }
 
   return (
     <LookupSheet
       visible={visible}
-      onClose={onClose}
+      onClose={closeSheet}
       title="Search"
       placeholder={SEARCH_PLACEHOLDER}
       autoFocus
@@ -56,7 +65,7 @@ export function SearchSheet({ visible, onClose, search, onSearchChange, nearMe }
     >
       {keyword === "" ? (
         <>
-          <NearMeRow nearMe={nearMe} onClose={onClose} />
+          <NearMeRow nearMe={nearMe} onClose={closeSheet} />
           <RecentSearches
             choices={recentSearches}
             onSelect={applyChoice}

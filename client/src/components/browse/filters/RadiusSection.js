@@ -19,12 +19,12 @@ const PLACE_SUGGESTION_COUNT = 3;
 const RADIUS_LIMITS_KM = LIMITS.SearchFilter.radiusKm;
 
 /** The center and radius of a distance search. Choosing a place replaces the city or map area. */
-export function LocationSection({ draft, onFilterChange, onAreaChange }) {
+export function RadiusSection({ title, draft, onFilterChange, onAreaChange, onRadiusRemove }) {
   return (
-    <FilterSection title="Near a place">
+    <FilterSection title={title}>
       {hasCenter(draft.filter) ? (
         <>
-          <SelectedPlace label={describeArea(draft)} onRemove={() => onAreaChange({})} />
+          <SelectedPlace label={describeArea(draft)} onRemove={onRadiusRemove} />
           <RadiusStepper
             radiusKm={draft.filter.radiusKm}
             onChange={(radiusKm) => onFilterChange({ radiusKm })}
@@ -82,7 +82,7 @@ function SelectedPlace({ label, onRemove }) {
   );
 }
 
-function RadiusStepper({ radiusKm = RADIUS_LIMITS_KM.maximum, onChange }) {
+function RadiusStepper({ radiusKm, onChange }) {
   const { distanceUnit, convertToKm } = useFormatters();
   const kmPerUnit = convertToKm(1);
 
