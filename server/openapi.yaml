@@ -3279,7 +3279,7 @@ components:
 
     NotificationTargetType:
       type: string
-      enum: [listing, myListings, viewingRequest, conversation, screening, savedSearch]
+      enum: [listing, myListings, viewingRequest, conversation, screening, savedSearch, report]
 
     Notification:
       type: object
