@@ -1,6 +1,8 @@
 const createSubscriber = require("pg-listen");
 const { EVENT_CHANNEL } = require("../services/events");
 
+const DATABASE_TIMEOUT_MS = 10_000;
+
 /**
  * Listens for the events that any server process publishes. PostgreSQL keeps none for a listener
  * that is disconnected, so `onGap` is called for as long as events may be lost.
@@ -11,7 +13,13 @@ const { EVENT_CHANNEL } = require("../services/events");
  */
 async function startEventListener({ config, logger }, { onEvent, onGap }) {
   const subscriber = createSubscriber(
-    { connectionString: config.databaseUrl, application_name: "floorlark-listener" },
+    {
+      connectionString: config.databaseUrl,
+      application_name: "floorlark-listener",
+      connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+      // Without it, pg-listen's periodic check waits on a connection that has silently dropped.
+      query_timeout: DATABASE_TIMEOUT_MS,
+    },
     { retryTimeout: Infinity },
   );
   let isConnected = false;

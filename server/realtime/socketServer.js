@@ -1,7 +1,12 @@
 const { once } = require("node:events");
 const { STATUS_CODES } = require("node:http");
 const { WebSocketServer } = require("ws");
-const { AuthenticationError, NotFoundError, UnavailableError } = require("../domain/errors");
+const {
+  ApplicationError,
+  AuthenticationError,
+  NotFoundError,
+  UnavailableError,
+} = require("../domain/errors");
 const { authenticateToken } = require("../services/auth/tokens");
 const { normalizeError } = require("../services/errorNormalization");
 const { handleFrame } = require("./clientEvents");
@@ -13,6 +18,7 @@ const { createSessionRegistry } = require("./sessionRegistry");
 const { SocketSession } = require("./SocketSession");
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
+const MAX_SESSIONS_PER_ACCOUNT = 32;
 const WEBSOCKET_OPTIONS = {
   noServer: true,
   // Holds the longest body, 2,000 emoji, even with each written as two JSON escape sequences.
@@ -28,6 +34,13 @@ async function authenticateUpgrade(context, request) {
   const [scheme, token] = (request.headers["sec-websocket-protocol"] ?? "").split(",");
   if (scheme.trim() !== "bearer" || !token) throw new AuthenticationError();
   return authenticateToken(context, token.trim());
+}
+
+function assertBelowSessionLimit(registry, viewer) {
+  if (registry.findSessions([viewer.id]).length >= MAX_SESSIONS_PER_ACCOUNT) {
+    const message = `Account ${viewer.id} has ${MAX_SESSIONS_PER_ACCOUNT} open sockets`;
+    throw new ApplicationError(429, "rate_limited", message);
+  }
 }
 
 function refuseUpgrade(tcpSocket, status) {
@@ -83,6 +96,7 @@ async function attachSocketServer(context, httpServer, options = {}) {
     tcpSocket.on("error", logSocketError);
     try {
       const viewer = await authenticateUpgrade(context, request);
+      assertBelowSessionLimit(registry, viewer);
       if (!listener.isConnected()) {
         throw new UnavailableError("database_unavailable", "The event listener is disconnected");
       }
@@ -106,4 +120,4 @@ async function attachSocketServer(context, httpServer, options = {}) {
   return { close };
 }
 
-module.exports = { attachSocketServer };
+module.exports = { MAX_SESSIONS_PER_ACCOUNT, attachSocketServer };

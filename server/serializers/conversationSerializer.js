@@ -1,10 +1,6 @@
-const { getFirstName } = require("../domain/names");
 const { serializeListingReference } = require("./listingSerializer");
 const { serializeMessage } = require("./messageSerializer");
-
-function serializeParty(profile) {
-  return { id: profile.id, firstName: getFirstName(profile) };
-}
+const { serializeParty } = require("./partySerializer");
 
 /** Serializes a conversation as the owner of `inboxEntry` sees it. */
 function serializeConversation(inboxEntry) {

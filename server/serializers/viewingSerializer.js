@@ -1,14 +1,13 @@
-const { getFirstName } = require("../domain/names");
 const { listAllowedActions } = require("../domain/viewingAccess");
 const { getViewingStatus, isViewingOpen } = require("../domain/viewingStatus");
 const { serializeListingReference } = require("./listingSerializer");
+const { serializeParty } = require("./partySerializer");
 const { serializeScreeningSummary } = require("./screeningSerializer");
 
 function serializeProvider(viewing, now) {
   const { provider } = viewing;
   return {
-    id: provider.id,
-    firstName: getFirstName(provider),
+    ...serializeParty(provider),
     phone: provider.showPhone && isViewingOpen(viewing, now) ? provider.phone : null,
   };
 }
@@ -23,7 +22,7 @@ function serializeViewing(details) {
     listingId: viewing.listingId,
     listing: serializeListingReference(viewing.listing),
     seekerId: viewing.seekerId,
-    seeker: { id: viewing.seeker.id, firstName: getFirstName(viewing.seeker) },
+    seeker: serializeParty(viewing.seeker),
     provider: serializeProvider(viewing, now),
     slots: viewing.slots,
     chosenSlot: viewing.chosenSlot,

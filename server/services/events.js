@@ -1,26 +1,37 @@
 const EVENT_CHANNEL = "floorlark_events";
 
+/**
+ * @typedef {object} PublishedEvent
+ * @property {string} type
+ * @property {string[]} userIds The accounts whose sockets receive the event.
+ * @property {object} payload Ids only: NOTIFY takes at most 8,000 bytes.
+ */
+
+/**
+ * Sends an event to every server process. Unlike `publishEvent`, it throws on failure.
+ * @param {import("../context").Context} context
+ * @param {PublishedEvent} event
+ * @returns {Promise<void>}
+ */
 async function notifyListeners(context, event) {
-  try {
-    await context.queryPrepared("SELECT pg_notify($1, $2)", [EVENT_CHANNEL, JSON.stringify(event)]);
-  } catch (error) {
-    // The write has committed, and clients refetch after the connection gap that this implies.
-    context.logger.warn({ error, eventType: event.type }, "Publishing an event failed");
-  }
+  await context.queryPrepared("SELECT pg_notify($1, $2)", [EVENT_CHANNEL, JSON.stringify(event)]);
 }
 
 /**
- * Tells every server process about a change, for delivery to the sockets of `userIds`. It notifies
- * after the commit, because NOTIFY inside a write transaction serializes all commits.
+ * Sends an event after the commit, because NOTIFY inside a write transaction serializes all
+ * commits. A failure is only logged: the write has succeeded, and clients see it when they refetch.
  * @param {import("../context").Context} context
- * @param {{type: string, userIds: string[], payload: object}} event The payload holds ids only:
- *   NOTIFY takes at most 8,000 bytes.
+ * @param {PublishedEvent} event
  * @param {import("../context").Transaction} [transaction]
  * @returns {Promise<void>}
  */
 async function publishEvent(context, event, transaction) {
-  if (transaction) transaction.afterCommit(() => notifyListeners(context, event));
-  else await notifyListeners(context, event);
+  const sendEvent = () =>
+    notifyListeners(context, event).catch((error) =>
+      context.logger.warn({ error, eventType: event.type }, "Publishing an event failed"),
+    );
+  if (transaction) transaction.afterCommit(sendEvent);
+  else await sendEvent();
 }
 
-module.exports = { EVENT_CHANNEL, publishEvent };
+module.exports = { EVENT_CHANNEL, notifyListeners, publishEvent };

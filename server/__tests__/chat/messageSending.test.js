@@ -1,4 +1,5 @@
 const { randomUUID } = require("node:crypto");
+const { ConnectionError } = require("sequelize");
 const { validatePayload } = require("../../realtime/payloadValidation");
 const { createChat, createMessage } = require("../../test/factories/chat");
 const { createMember } = require("../../test/factories/profiles");
@@ -18,6 +19,15 @@ async function connectSeeker() {
 
 const waitForBody = (socket, expectedBody) =>
   socket.waitForEvent("message.new", ({ body }) => body === expectedBody);
+
+/** Makes NOTIFY fail as on a lost connection, and returns the Jest spy. */
+function mockNotifyFailure() {
+  const { queryPrepared } = server.context;
+  return jest.spyOn(server.context, "queryPrepared").mockImplementation(async (sql, values) => {
+    if (sql.includes("pg_notify")) throw new ConnectionError(new Error("Connection terminated"));
+    return queryPrepared(sql, values);
+  });
+}
 
 test("acknowledges a message with the id of its committed row", async () => {
   const { sendMessage } = await connectSeeker();
@@ -139,6 +149,20 @@ describe("a message that is sent again with the same clientId", () => {
     expect(
       socket.getPayloads("message.new").filter((message) => message.clientId === clientId),
     ).toHaveLength(1);
+  });
+
+  test("is delivered if the original was stored but not published", async () => {
+    const { seeker, provider, conversation, socket } = await connectSeeker();
+    const providerSocket = await connectSocket(server, provider);
+    const message = { conversationId: conversation.id, clientId, body: "Hello" };
+    const notifyFailure = mockNotifyFailure();
+    socket.sendEvent("message.send", message);
+    await socket.waitForClose().finally(() => notifyFailure.mockRestore());
+
+    const newSocket = await connectSocket(server, seeker);
+    await newSocket.sendMessage(message);
+
+    expect(await waitForBody(providerSocket, "Hello")).toMatchObject({ sequence: 2 });
   });
 
   test("is acknowledged although the recipient has blocked the sender since", async () => {

@@ -64,6 +64,15 @@ test("sends no mail about a sender whom the recipient has blocked", async () => 
   expect(await runJobAfter(10)).toEqual([]);
 });
 
+test("stores no notification for a recipient who has deleted the account", async () => {
+  const { provider } = await createChat(server.context);
+  await server.requestAs(provider).delete("/account").expect(204);
+
+  await runJobAfter(10);
+
+  expect(await server.context.models.Notification.count()).toBe(0);
+});
+
 test("sends one mail when two processes run the job at once", async () => {
   await createChat(server.context);
   server.clock.advanceTime(10 * MINUTE_MS);

@@ -1,5 +1,6 @@
 const { once } = require("node:events");
 const { WebSocket } = require("ws");
+const { MAX_SESSIONS_PER_ACCOUNT } = require("../../realtime/socketServer");
 const { authenticateToken, issueToken, revokeTokens } = require("../../services/auth/tokens");
 const { createMember } = require("../../test/factories/profiles");
 const { connectSocket } = require("../../test/socketClient");
@@ -31,6 +32,14 @@ test("refuses a suspended account with 401", async () => {
   const member = await createMember(server.context, { suspendedAt: server.clock.now() });
 
   await expect(connectSocket(server, member)).rejects.toThrow("401");
+});
+
+test("refuses a socket over the account's limit with 429", async () => {
+  const member = await createMember(server.context);
+  const connectMember = () => connectSocket(server, member);
+  await Promise.all(Array.from({ length: MAX_SESSIONS_PER_ACCOUNT }, connectMember));
+
+  await expect(connectMember()).rejects.toThrow("429");
 });
 
 test("closes a socket with 4401 when its token is revoked", async () => {

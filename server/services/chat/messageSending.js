@@ -1,7 +1,7 @@
 const { findChatRestriction, UNREAD_REMINDER_DELAY_MS } = require("../../domain/chat");
 const { AuthenticationError, ForbiddenError } = require("../../domain/errors");
 const { addMilliseconds, HOUR_MS, MINUTE_MS } = require("../../domain/time");
-const { publishEvent } = require("../events");
+const { notifyListeners } = require("../events");
 const { lockProfilesShared } = require("../profileLocks");
 const { consumeRateLimit } = require("../rateLimits");
 const { resolveThread } = require("./threadResolution");
@@ -114,7 +114,8 @@ async function sendMessage(context, viewer, { clientId, body, ...target }) {
   const thread = await resolveThread(context, viewer, target);
   const message = await storeMessageOnce(context, thread, { senderId: viewer.id, clientId, body });
   const { seekerId, providerId } = message.conversation;
-  await publishEvent(context, {
+  // A failure here withholds the acknowledgement, so the client resends and this runs again.
+  await notifyListeners(context, {
     type: "message.new",
     userIds: [seekerId, providerId],
     payload: { id: message.id },

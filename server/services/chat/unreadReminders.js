@@ -1,6 +1,7 @@
 const { Op } = require("sequelize");
 const { getFirstName } = require("../../domain/names");
 const { createNotification } = require("../notifications/notifications");
+const { lockProfilesShared } = require("../profileLocks");
 const { getThreadDetails } = require("./threadDetails");
 
 function buildReminderTitle(unreadCount, sender) {
@@ -32,6 +33,14 @@ async function buildReminder(context, { conversationId, userId, unreadCount }) {
   };
 }
 
+/** The lock keeps a name or a message's text from being stored after its account's erasure. */
+async function storeReminder(context, reminder, transaction) {
+  const partyIds = [reminder.userId, reminder.actorId];
+  const parties = await lockProfilesShared(context, partyIds, transaction);
+  if (parties.some((party) => party.deletedAt)) return;
+  await createNotification(context, reminder, transaction);
+}
+
 async function sendReminder(context, inboxEntry) {
   const { conversationId, userId, reminderDueAt } = inboxEntry;
   const reminder = await buildReminder(context, inboxEntry);
@@ -42,7 +51,7 @@ async function sendReminder(context, inboxEntry) {
       { reminderDueAt: null },
       { where: { conversationId, userId, reminderDueAt }, transaction },
     );
-    if (claimedCount === 1 && reminder) await createNotification(context, reminder, transaction);
+    if (claimedCount === 1 && reminder) await storeReminder(context, reminder, transaction);
   });
 }
 
@@ -57,11 +66,12 @@ function findDueEntry(context) {
  * Notifies the recipients of messages that have stayed unread for UNREAD_REMINDER_DELAY_MS. A
  * conversation gets no further reminder until its recipient has read it.
  * @param {import("../../context").Context} context
+ * @param {AbortSignal} [signal]
  * @returns {Promise<void>}
  */
-async function sendUnreadReminders(context) {
+async function sendUnreadReminders(context, signal) {
   let inboxEntry = await findDueEntry(context);
-  while (inboxEntry) {
+  while (inboxEntry && !signal?.aborted) {
     await sendReminder(context, inboxEntry);
     inboxEntry = await findDueEntry(context);
   }
