@@ -32,6 +32,10 @@ export function useSubmitCheck() {
     mutationFn: async ({ document, consent }) =>
       submitCheck({ documentPart: await createUploadPart(document), consent }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: SCREENING_KEY }),
+    onError() {
+      // The document may have been stored although its response was lost.
+      refreshQueries(queryClient, SCREENING_KEY);
+    },
   });
 }
 

@@ -1,11 +1,11 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "./dates";
+import { HOUR_MS } from "./dates";
 
 const FORMAT_OPTIONS = {
   date: { weekday: "short", month: "short", day: "numeric" },
   monthDay: { month: "short", day: "numeric" },
   time: { hour: "numeric", minute: "2-digit" },
+  zonedTime: { hour: "numeric", minute: "2-digit", timeZoneName: "shortGeneric" },
   hour: { hour: "numeric" },
-  zone: { hour: "numeric", timeZoneName: "short" },
 };
 
 // Creating a formatter is slow on Hermes, and a list formats many slots.
@@ -20,29 +20,15 @@ function formatInZone(instant, timeZone, formatName) {
   return formatterCache.get(cacheKey).format(new Date(instant));
 }
 
-function getZoneAbbreviation(instant, timeZone) {
-  return formatInZone(instant, timeZone, "zone").split(/\s/).pop();
-}
-
-/**
- * "ET" for a zone with daylight saving time, and "MST" for one without, such as Phoenix. It is
- * derived from the "short" zone name because Hermes lacks "shortGeneric" on some platforms.
- */
-function formatZone(instant, timeZone) {
-  const abbreviation = getZoneAbbreviation(instant, timeZone);
-  const midsummer = Date.UTC(new Date(instant).getUTCFullYear(), 6, 1);
-  const hasDaylightTime = getZoneAbbreviation(midsummer, timeZone).endsWith("DT");
-  return hasDaylightTime ? abbreviation.replace(/[SD]T$/, "T") : abbreviation;
-}
-
+/** Joins numbers and abbreviations to the preceding word. "United Kingdom Time" can still wrap. */
 function preventLineBreaks(text) {
-  return text.replaceAll(" ", "\u00a0");
+  return text.replace(/ (?=\d|[A-Z]{2})/g, "\u00a0");
 }
 
 /** "Tue, Jan 12 · 10:00 AM ET", whatever the device's time zone. */
 export function formatSlot(instant, timeZone) {
   const date = formatInZone(instant, timeZone, "date");
-  const time = `${formatInZone(instant, timeZone, "time")} ${formatZone(instant, timeZone)}`;
+  const time = formatInZone(instant, timeZone, "zonedTime");
   return `${date} · ${preventLineBreaks(time)}`;
 }
 
@@ -56,7 +42,8 @@ export function formatShortSlot(instant, timeZone) {
 export function formatSlotList(slots, timeZone) {
   if (slots.length === 1) return formatSlot(slots[0], timeZone);
   const [firstText, ...laterTexts] = slots.map(
-    (slot) => `${formatShortSlot(slot, timeZone)} ${formatZone(slot, timeZone)}`,
+    (slot) =>
+      `${formatInZone(slot, timeZone, "monthDay")}, ${formatInZone(slot, timeZone, "zonedTime")}`,
   );
   const laterText = laterTexts.length === 1 ? laterTexts[0] : `${laterTexts.length} later times`;
   return `${preventLineBreaks(firstText)} or ${preventLineBreaks(laterText)}`;
@@ -68,18 +55,4 @@ export function findNextMorning(instant, timeZone) {
   // The day on which daylight saving time ends has 25 hours.
   const hours = Array.from({ length: 25 }, (_, index) => new Date(firstHourMs + index * HOUR_MS));
   return hours.find((hour) => /^10(\sAM)?$/.test(formatInZone(hour, timeZone, "hour"))) ?? hours[0];
-}
-
-const COUNTDOWN_UNITS = [
-  { name: "day", durationMs: DAY_MS },
-  { name: "hour", durationMs: HOUR_MS },
-  { name: "minute", durationMs: MINUTE_MS },
-];
-
-/** "6 days", "3 hours" or "1 minute", rounded down so that it never overstates the time left. */
-export function formatCountdown(instant, now) {
-  const remainingMs = Math.max(new Date(instant) - now, MINUTE_MS);
-  const unit = COUNTDOWN_UNITS.find(({ durationMs }) => remainingMs >= durationMs);
-  const count = Math.floor(remainingMs / unit.durationMs);
-  return `${count} ${unit.name}${count === 1 ? "" : "s"}`;
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "./dates";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./dates";
 
 const CLOCK_SKEW_MARGIN_MS = 1000;
 const OVERDUE_REFETCH_DELAY_MS = 15_000;
@@ -17,4 +17,18 @@ export function calculateRefetchDelay(closingTimes, now = Date.now()) {
   const delayMs = closingTime + CLOCK_SKEW_MARGIN_MS - now;
   // The upper bound keeps a distant viewing from overflowing the timer's 32-bit delay.
   return delayMs > 0 ? Math.min(delayMs, HOUR_MS) : OVERDUE_REFETCH_DELAY_MS;
+}
+
+const COUNTDOWN_UNITS = [
+  { name: "day", durationMs: DAY_MS },
+  { name: "hour", durationMs: HOUR_MS },
+  { name: "minute", durationMs: MINUTE_MS },
+];
+
+/** "6 days", "3 hours" or "1 minute", rounded down so that it never overstates the time left. */
+export function formatCountdown(instant, now) {
+  const remainingMs = Math.max(new Date(instant) - now, MINUTE_MS);
+  const unit = COUNTDOWN_UNITS.find(({ durationMs }) => remainingMs >= durationMs);
+  const count = Math.floor(remainingMs / unit.durationMs);
+  return `${count} ${unit.name}${count === 1 ? "" : "s"}`;
 }

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { ViewingRequestFormScreen } from "../../../src/components/viewings/form/ViewingRequestFormScreen";
+import { HOUR_MS, MINUTE_MS } from "../../../src/utils/dates";
 import { buildErrorResponse, NETWORK_FAILURE } from "../../../test/apiStub";
 import { buildListing } from "../../../test/factories/listings";
 import { buildScreeningProfile, buildViewing } from "../../../test/factories/viewings";
@@ -42,6 +43,15 @@ test("the picker opens in the listing's time zone", async () => {
     title: "Chicago time",
     timeZone: "America/Chicago",
   });
+});
+
+test("the picker's earliest time is still valid 10 minutes later", async () => {
+  await renderForm();
+
+  await pressControl("Choose a time");
+
+  const { minimumDate } = screen.getByTestId("picker").props;
+  expect(minimumDate - Date.now()).toBeGreaterThan(2 * HOUR_MS + 10 * MINUTE_MS);
 });
 
 test("a request has the profile's team size and no consent by default", async () => {

@@ -1,14 +1,20 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { ChatThreadScreen } from "../../../src/components/chat/ChatThreadScreen";
 import { ViewingRequestScreen } from "../../../src/components/viewings/detail/ViewingRequestScreen";
 import { NETWORK_FAILURE } from "../../../test/apiStub";
-import { buildClosedViewing, buildViewing } from "../../../test/factories/viewings";
+import {
+  buildClosedViewing,
+  buildIncomingViewing,
+  buildViewing,
+} from "../../../test/factories/viewings";
 import { pressControl } from "../../../test/interactions";
 import { renderScreen } from "../../../test/renderScreen";
 
-function renderRequest(viewing, api = {}) {
+function renderRequest(viewing, api = {}, screens = {}) {
   return renderScreen(ViewingRequestScreen, {
     params: { requestId: viewing.id },
     api: { [`GET /viewings/${viewing.id}`]: viewing, ...api },
+    screens,
   });
 }
 
@@ -51,6 +57,14 @@ test("Open chat opens the thread of this request", async () => {
   await pressControl("Open chat");
 
   expect(onNavigate).toHaveBeenCalledWith("ChatThread", { viewingRequestId: "viewing-7" });
+});
+
+test("Open chat shows a provider the request before the thread has loaded", async () => {
+  await renderRequest(buildIncomingViewing(), {}, { ChatThread: ChatThreadScreen });
+
+  await pressControl("Open chat");
+
+  expect(await screen.findByRole("button", { name: /Viewing requested/ })).toBeOnTheScreen();
 });
 
 test("a declined request shows the reason", async () => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { colors, spacing } from "../../theme/theme";
-import { formatCountdown } from "../../utils/slotFormat";
+import { formatCountdown } from "../../utils/viewingTiming";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
 

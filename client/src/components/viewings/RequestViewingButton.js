@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { useOpenViewing } from "../../hooks/useOpenViewing";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { Button } from "../shared/Button";
 
@@ -8,6 +9,7 @@ const OPEN_REQUEST_LABELS = { pending: "Request sent", accepted: "Viewing booked
 /** Opens the request form for `listing`, or the viewer's open request if there is one. */
 export function RequestViewingButton({ listing, ...buttonProps }) {
   const navigation = useNavigation();
+  const openViewing = useOpenViewing();
   const requireSignIn = useRequireSignIn();
   const isOnline = useIsOnline();
   const { id: listingId, openViewingRequest, allowedActions } = listing;
@@ -19,7 +21,7 @@ export function RequestViewingButton({ listing, ...buttonProps }) {
         icon="check-circle"
         label={OPEN_REQUEST_LABELS[openViewingRequest.status]}
         accessibilityHint="Opens your request"
-        onPress={() => navigation.navigate("ViewingRequest", { requestId: openViewingRequest.id })}
+        onPress={() => openViewing(openViewingRequest.id)}
         {...buttonProps}
       />
     );

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { useOpenViewing } from "../../hooks/useOpenViewing";
 import { colors, spacing } from "../../theme/theme";
 import { formatSlotList } from "../../utils/slotFormat";
 import { VIEWING_STATUSES } from "../../utils/viewingLabels";
@@ -8,16 +8,13 @@ import { Card } from "../shared/Card";
 import { IconCircle } from "../shared/IconCircle";
 
 /** A request's status and time inside a chat thread. It opens the request. */
-export function ViewingSummaryCard({ viewing, style }) {
-  const navigation = useNavigation();
+export function ViewingSummaryCard({ viewing }) {
+  const openViewing = useOpenViewing();
   const { title, icon, tone } = VIEWING_STATUSES[viewing.status];
   const slots = viewing.chosenSlot ? [viewing.chosenSlot] : viewing.slots;
 
   return (
-    <Card
-      onPress={() => navigation.navigate("ViewingRequest", { requestId: viewing.id })}
-      style={[styles.card, style]}
-    >
+    <Card onPress={() => openViewing(viewing.id)} style={styles.card}>
       <IconCircle icon={icon} tone={tone} />
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>

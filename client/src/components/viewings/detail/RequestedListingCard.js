@@ -7,7 +7,8 @@ import { ListingRow } from "../../shared/ListingRow";
 export function RequestedListingCard({ listing }) {
   const navigation = useNavigation();
   const isAvailable = listing.availability === "available";
-  const openListing = () => navigation.navigate("ListingDetail", { listingId: listing.id });
+  const openListing = () =>
+    navigation.navigate("ListingDetail", { listingId: listing.id }, { pop: true });
 
   return (
     <Card onPress={isAvailable ? openListing : undefined}>

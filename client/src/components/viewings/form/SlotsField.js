@@ -4,7 +4,7 @@ import { useDevice } from "../../../context/DeviceContext";
 import { useOverlappingSlots } from "../../../hooks/useViewings";
 import { LIMITS } from "../../../services/api/constants";
 import { colors, spacing } from "../../../theme/theme";
-import { DAY_MS, HOUR_MS } from "../../../utils/dates";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../utils/dates";
 import { findNextMorning, formatSlot } from "../../../utils/slotFormat";
 import { describeTimeZone } from "../../../utils/viewingLabels";
 import { AppText } from "../../shared/AppText";
@@ -15,10 +15,12 @@ import { SlotRow } from "./SlotRow";
 
 const { maxItems, minNoticeHours, maxAdvanceDays, durationMinutes } = LIMITS.ViewingSlots;
 const RANGE_TEXT = `Times can be from ${minNoticeHours} hours to ${maxAdvanceDays} days ahead.`;
+// Keeps the picker's earliest time valid while the user completes the form.
+const FORM_COMPLETION_MARGIN_MS = 15 * MINUTE_MS;
 
 /** The picker's range and initial value. `editedSlot` is null for a new slot. */
 function buildPickerProps({ slots, editedSlot, timeZone }) {
-  const minimumTime = Date.now() + minNoticeHours * HOUR_MS;
+  const minimumTime = Date.now() + minNoticeHours * HOUR_MS + FORM_COMPLETION_MARGIN_MS;
   const maximumTime = Date.now() + maxAdvanceDays * DAY_MS;
   const initialDate = editedSlot
     ? new Date(editedSlot)

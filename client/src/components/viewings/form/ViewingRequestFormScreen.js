@@ -16,10 +16,11 @@ export function ViewingRequestFormScreen({ navigation, route }) {
   const screeningQuery = useScreeningProfile();
   const creation = useCreateViewing(listingId);
   const listing = listingQuery.data;
-  // A guest who signed in on the way here may turn out to have an open request. One that this
-  // form is sending does not count.
+  // A guest who signed in on the way here may already have an open request. That excludes the one
+  // that this form is sending, and one in a stale listing, which may have closed since.
   const isSubmitted = creation.isPending || creation.isSuccess;
-  const existingRequestId = isSubmitted ? null : listing?.openViewingRequest?.id;
+  const existingRequestId =
+    isSubmitted || listingQuery.isStale ? null : listing?.openViewingRequest?.id;
 
   useEffect(() => {
     if (existingRequestId) navigation.replace("ViewingRequest", { requestId: existingRequestId });

@@ -1,5 +1,5 @@
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { formatCountdown } from "../../../utils/slotFormat";
+import { formatCountdown } from "../../../utils/viewingTiming";
 import { Badge } from "../../shared/Badge";
 import { ButtonRow } from "../../shared/ButtonRow";
 import { Card } from "../../shared/Card";

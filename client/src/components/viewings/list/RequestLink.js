@@ -1,16 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { useOpenViewing } from "../../../hooks/useOpenViewing";
 import { spacing } from "../../../theme/theme";
 import { Touchable } from "../../shared/Touchable";
 
 /** The part of a card that opens the request. Its children must not be controls. */
 export function RequestLink({ viewing, children }) {
-  const navigation = useNavigation();
+  const openViewing = useOpenViewing();
 
   return (
     <Touchable
       accessibilityHint="Opens the request"
-      onPress={() => navigation.navigate("ViewingRequest", { requestId: viewing.id })}
+      onPress={() => openViewing(viewing.id)}
       style={styles.link}
     >
       {children}

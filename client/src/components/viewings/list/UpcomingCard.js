@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDialer } from "../../../hooks/useDialer";
+import { useOpenViewing } from "../../../hooks/useOpenViewing";
 import { spacing } from "../../../theme/theme";
 import { formatSlot } from "../../../utils/slotFormat";
 import { ActionMenu } from "../../shared/ActionMenu";
@@ -17,7 +17,7 @@ import { RequestLink } from "./RequestLink";
 
 /** An accepted viewing, for either party. */
 export function UpcomingCard({ viewing }) {
-  const navigation = useNavigation();
+  const openViewing = useOpenViewing();
   const dialNumber = useDialer();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isCancelling, setIsCancelling] = useState(false);
@@ -26,11 +26,7 @@ export function UpcomingCard({ viewing }) {
   const time = formatSlot(viewing.chosenSlot, listing.timeZone);
 
   const menuActions = [
-    {
-      label: "View details",
-      icon: "file-text",
-      onPress: () => navigation.navigate("ViewingRequest", { requestId: id }),
-    },
+    { label: "View details", icon: "file-text", onPress: () => openViewing(id) },
     isSeeker &&
       provider.phone && {
         label: `Call ${provider.firstName}`,
@@ -58,7 +54,6 @@ export function UpcomingCard({ viewing }) {
       <View style={styles.actions}>
         <CalendarButton viewing={viewing} variant="secondary" compact style={styles.calendar} />
         <View style={styles.chatAndMenu}>
-          {" "}
           <ViewingChatButton
             viewing={viewing}
             label="Chat"
