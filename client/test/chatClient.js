@@ -1,6 +1,7 @@
 import { InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { cacheMessage, chatKeys } from "../src/services/realtime/chatCache";
+import { hasSequenceGap } from "../src/services/realtime/messageHistory";
 import { createMessageQueue } from "../src/services/realtime/messageQueue";
 import { refreshQueries } from "../src/services/realtime/queryRefresh";
 import { createSocketConnection, SOCKET_OPENED } from "../src/services/realtime/socketConnection";
@@ -36,6 +37,7 @@ export function startChatClient({ user, conversationId, createWebSocket, onAckno
       }),
     getUnsentMessages: queue.getMessages,
     getLastSequence: () => flattenPages(history.getCurrentResult().data)[0]?.sequence,
+    hasSequenceGap: () => hasSequenceGap(history.getCurrentResult().data),
     /** Scrolls back to the first message, and returns the thread's messages, oldest first. */
     async loadWholeHistory() {
       while (history.getCurrentResult().hasNextPage) await history.fetchNextPage();

@@ -59,6 +59,7 @@ async function waitForReceivedBodies(client, userId) {
     () => {
       expect(client.getUnsentMessages()).toHaveLength(0);
       expect(client.getLastSequence()).toBeGreaterThan(2 * BODIES.length);
+      expect(client.hasSequenceGap()).toBe(false);
     },
     { timeout: TIMEOUT_MS, interval: 500 },
   );

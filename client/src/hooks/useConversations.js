@@ -13,7 +13,7 @@ import { CURSOR_PAGINATION } from "../utils/pagination";
 export function useConversations(filter) {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: [...chatKeys.inbox, filter],
+    queryKey: [...chatKeys.inboxLists, filter],
     queryFn: ({ pageParam }) => fetchConversations({ ...filter, cursor: pageParam }),
     meta: { persist: true },
   });
@@ -22,7 +22,7 @@ export function useConversations(filter) {
 export function useUnreadConversationCount() {
   const { isSignedIn } = useAuth();
   const { data } = useQuery({
-    queryKey: [...chatKeys.inbox, "summary"],
+    queryKey: chatKeys.inboxSummary,
     queryFn: fetchInboxSummary,
     enabled: isSignedIn,
     meta: { persist: true },
@@ -34,7 +34,7 @@ export function useUnreadConversationCount() {
 export function useInboxListings() {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: [...chatKeys.conversations, "listings"],
+    queryKey: chatKeys.listings,
     queryFn: ({ pageParam }) => fetchInboxListings({ cursor: pageParam }),
   });
 }

@@ -9,7 +9,7 @@ const DISPLAY_DURATION_MS = 6000;
 
 /**
  * Returns `[message, dismissMessage]`. For a few seconds, `message` is the last one that arrived
- * while neither the Inbox nor its thread was open; otherwise it is null.
+ * while neither the Inbox nor its thread was in view; otherwise it is null.
  */
 export function useOffscreenMessage() {
   const navigationContainer = useContext(NavigationContainerRefContext);

@@ -1,19 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
-import { chatKeys } from "../services/realtime/chatCache";
-
-const THREAD_DEFAULTS = {
-  conversationId: null,
-  phone: null,
-  viewingRequest: null,
-  restriction: null,
-  blockedByCaller: false,
-};
+import { cacheThreadPreview } from "../services/realtime/chatCache";
 
 /**
- * Returns `openThread(target, threadPreview)`. The preview, with at least `listing` and
- * `otherParty`, stands for the thread until it loads, so the screen opens at once and offline.
+ * Returns `openThread(target, threadPreview)`. The screen renders the preview until the thread
+ * loads, so it opens at once and offline.
  */
 export function useOpenThread() {
   const navigation = useNavigation();
@@ -21,11 +13,8 @@ export function useOpenThread() {
 
   return useCallback(
     (target, threadPreview) => {
-      queryClient.setQueryData(
-        chatKeys.thread(target),
-        (thread) => thread ?? { ...THREAD_DEFAULTS, ...threadPreview },
-      );
-      navigation.navigate("ChatThread", target);
+      cacheThreadPreview(queryClient, target, threadPreview);
+      navigation.navigate("ChatThread", target, { pop: true });
     },
     [navigation, queryClient],
   );

@@ -20,6 +20,10 @@ export function buildMessage({ sequence = 1, ...overrides } = {}) {
   };
 }
 
+export function buildMessagePage(sequences, nextCursor = null) {
+  return { items: sequences.map((sequence) => buildMessage({ sequence })), nextCursor };
+}
+
 export function buildThread(overrides = {}) {
   return {
     conversationId: CONVERSATION_ID,

@@ -1,8 +1,10 @@
+import { StackActions } from "@react-navigation/native";
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { ChatButton } from "../../../src/components/chat/ChatButton";
 import { ChatThreadScreen } from "../../../src/components/chat/ChatThreadScreen";
-import { getTranscript, sendMessage } from "../../../test/chatThread";
-import { buildMessage } from "../../../test/factories/chat";
+import { buildErrorResponse } from "../../../test/apiStub";
+import { getTranscript, sendMessage, typeMessage } from "../../../test/chatThread";
+import { buildMessage, buildThread } from "../../../test/factories/chat";
 import { buildListing } from "../../../test/factories/listings";
 import { createFakeSocketServer } from "../../../test/fakeSocket";
 import { renderScreen } from "../../../test/renderScreen";
@@ -54,4 +56,24 @@ test("keeps showing a first message when it creates the conversation", async () 
   await act(async () => server.emitEvent("message.ack", buildMessage({ clientId })));
 
   expect(getTranscript()).toEqual(["You: Hello"]);
+});
+
+test("disables the composer when the server refuses the thread", async () => {
+  await pressChat({ api: { "GET /conversations/thread": buildErrorResponse(403, "own_listing") } });
+
+  await screen.findByText("This is your own listing.");
+
+  expect(screen.getByLabelText("Message")).toBeDisabled();
+});
+
+test("discards a draft that a second screen of the same thread has sent", async () => {
+  const { navigation } = await pressChat({ api: { "GET /conversations/thread": buildThread() } });
+  await typeMessage("Hello");
+  const pushAction = StackActions.push("ChatThread", { viewingRequestId: "viewing-1" });
+  await act(async () => navigation.dispatch(pushAction));
+  await sendMessage("Hello");
+
+  await act(async () => navigation.goBack());
+
+  expect(await screen.findByDisplayValue("")).toBeOnTheScreen();
 });

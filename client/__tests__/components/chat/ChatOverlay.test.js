@@ -25,3 +25,12 @@ test("a message in the open thread shows no banner", async () => {
   expect(await screen.findAllByText("Message 2")).toHaveLength(1);
   expect(screen.queryByRole("button", { name: "Dismiss notification" })).not.toBeOnTheScreen();
 });
+
+test("a message in a thread that another screen covers shows a banner", async () => {
+  const { socket } = await renderThread();
+  await pressButton(/Corner loft/);
+
+  await socket.emitEvent("message.new", buildMessage({ sequence: 2 }));
+
+  expect(await screen.findByRole("button", { name: "Dismiss notification" })).toBeOnTheScreen();
+});

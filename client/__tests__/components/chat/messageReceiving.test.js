@@ -1,13 +1,15 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
+import { NETWORK_FAILURE } from "../../../test/apiStub";
 import { getTranscript, MESSAGES_ROUTE, renderThread } from "../../../test/chatThread";
-import { buildMessage, CONVERSATION_ID, OWN_ID } from "../../../test/factories/chat";
+import {
+  buildMessage,
+  buildMessagePage,
+  CONVERSATION_ID,
+  OWN_ID,
+} from "../../../test/factories/chat";
 import { setAppState } from "../../../test/renderWithSocket";
 
 jest.useFakeTimers();
-
-function buildHistoryPage(sequences, nextCursor = null) {
-  return { items: sequences.map((sequence) => buildMessage({ sequence })), nextCursor };
-}
 
 const buildTranscript = (sequences) => sequences.map((sequence) => `Daniel: Message ${sequence}`);
 
@@ -31,7 +33,7 @@ test("shows a message that the account sent from another device", async () => {
 
 test("fetches the messages that an event skipped", async () => {
   const { api, socket } = await renderThread();
-  api[MESSAGES_ROUTE] = buildHistoryPage([3, 2, 1]);
+  api[MESSAGES_ROUTE] = buildMessagePage([3, 2, 1]);
 
   await socket.emitEvent("message.new", buildMessage({ sequence: 3 }));
   await screen.findByText("Message 3");
@@ -43,9 +45,20 @@ test("fetches the messages that arrived while the socket was closed", async () =
   const { api, socket } = await renderThread();
   await setAppState("background");
   await setAppState("active");
-  api[MESSAGES_ROUTE] = buildHistoryPage([2, 1]);
+  api[MESSAGES_ROUTE] = buildMessagePage([2, 1]);
 
   await socket.acceptConnection();
+
+  expect(await screen.findByText("Message 2")).toBeOnTheScreen();
+});
+
+test("fetches missed messages again after that request fails", async () => {
+  const { api, socket } = await renderThread();
+  api[MESSAGES_ROUTE] = jest
+    .fn(() => buildMessagePage([3, 2, 1]))
+    .mockReturnValueOnce(NETWORK_FAILURE);
+
+  await socket.emitEvent("message.new", buildMessage({ sequence: 3 }));
 
   expect(await screen.findByText("Message 2")).toBeOnTheScreen();
 });
@@ -58,13 +71,13 @@ test("keeps a message that arrives while earlier ones are loading", async () => 
   const { socket } = await renderThread({
     api: {
       [MESSAGES_ROUTE]: ({ query }) =>
-        query.cursor ? earlierPage : buildHistoryPage([2], "cursor-1"),
+        query.cursor ? earlierPage : buildMessagePage([2], "cursor-1"),
     },
   });
   await userEvent.press(await screen.findByRole("button", { name: "Show earlier messages" }));
 
   await socket.emitEvent("message.new", buildMessage({ sequence: 3 }));
-  await act(async () => resolveEarlierPage(buildHistoryPage([1])));
+  await act(async () => resolveEarlierPage(buildMessagePage([1])));
   await screen.findByText("Message 1");
 
   expect(getTranscript()).toEqual(buildTranscript([1, 2, 3]));
@@ -72,9 +85,19 @@ test("keeps a message that arrives while earlier ones are loading", async () => 
 
 describe("read receipts", () => {
   test("name the last message that the user has seen", async () => {
-    const { socket } = await renderThread({ messages: buildHistoryPage([2, 1]).items });
+    const { socket } = await renderThread({ messages: buildMessagePage([2, 1]).items });
 
     expect(socket.getPayloads("read")).toEqual([{ conversationId: CONVERSATION_ID, sequence: 2 }]);
+  });
+
+  test("do not cover a message that has not loaded", async () => {
+    const { api, socket } = await renderThread({ messages: [buildMessage({ senderId: OWN_ID })] });
+    api[MESSAGES_ROUTE] = NETWORK_FAILURE;
+
+    await socket.emitEvent("message.new", buildMessage({ sequence: 3 }));
+    await screen.findByText("Message 3");
+
+    expect(socket.getPayloads("read")).toEqual([]);
   });
 
   test("wait until the app is in the foreground", async () => {

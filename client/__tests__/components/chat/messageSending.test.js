@@ -1,17 +1,25 @@
 import { cleanupAsync, screen, userEvent } from "@testing-library/react-native";
-import { getTranscript, renderThread, sendMessage, typeMessage } from "../../../test/chatThread";
+import { NETWORK_FAILURE } from "../../../test/apiStub";
+import {
+  getTranscript,
+  MESSAGES_ROUTE,
+  renderThread,
+  sendMessage,
+  typeMessage,
+} from "../../../test/chatThread";
 import { buildMessage, CONVERSATION_ID, OTHER_PARTY, OWN_ID } from "../../../test/factories/chat";
 
 jest.useFakeTimers();
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
-/** Sends "Hello", and returns the socket and the message as the server would store it. */
+/** Sends "Hello", and returns the stubs and the message as the server would store it. */
 async function sendHello() {
-  const { socket } = await renderThread();
+  const { api, socket } = await renderThread();
   await sendMessage("Hello");
   const [{ clientId }] = socket.getPayloads("message.send");
   return {
+    api,
     socket,
     message: buildMessage({ sequence: 2, senderId: OWN_ID, clientId, body: "Hello" }),
   };
@@ -58,6 +66,16 @@ test("shows a message once when it is delivered before its acknowledgement", asy
   const { socket, message } = await sendHello();
 
   await socket.emitEvent("message.new", message);
+  await screen.findByText(/ · Sent$/);
+
+  expect(getTranscript()).toEqual(["Daniel: Message 1", "You: Hello"]);
+});
+
+test("keeps showing an acknowledged message while earlier ones cannot be fetched", async () => {
+  const { api, socket, message } = await sendHello();
+  api[MESSAGES_ROUTE] = NETWORK_FAILURE;
+
+  await socket.emitEvent("message.ack", { ...message, sequence: 3 });
   await screen.findByText(/ · Sent$/);
 
   expect(getTranscript()).toEqual(["Daniel: Message 1", "You: Hello"]);

@@ -19,7 +19,7 @@ function MessageBanner({ message: { conversationId, body }, onDismiss }) {
 
   function openThread() {
     onDismiss();
-    navigation.navigate("ChatThread", { conversationId });
+    navigation.navigate("ChatThread", { conversationId }, { pop: true });
   }
 
   const notification = {

@@ -27,20 +27,23 @@ export function ChatThreadScreen({ route }) {
   );
 }
 
+/** A query keeps its cached preview after the server refuses the thread, as for an own listing. */
+function getDisplayedThread({ data: thread, error }) {
+  const isRefused = thread !== undefined && [403, 404].includes(error?.status);
+  return isRefused ? { ...thread, restriction: error.code } : thread;
+}
+
 function MemberThreadScreen({ target }) {
   const threadQuery = useThread(target);
+  const thread = getDisplayedThread(threadQuery);
   // Read beside the thread, so that a first message and its new conversation render together.
   const unsentMessages = useUnsentMessages();
 
   return (
     <Screen>
-      {threadQuery.data ? (
-        <ThreadHeader thread={threadQuery.data} />
-      ) : (
-        <ScreenHeader title="Chat" />
-      )}
+      {thread ? <ThreadHeader thread={thread} /> : <ScreenHeader title="Chat" />}
       <QueryContent query={threadQuery} skeleton={<ThreadSkeleton />}>
-        {(thread) => (
+        {() => (
           <ThreadContent
             target={target}
             thread={thread}

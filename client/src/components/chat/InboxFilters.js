@@ -36,7 +36,7 @@ export function InboxFilters({ filter, onChange }) {
           <Chip
             role="button"
             icon="briefcase"
-            label={listing?.title ?? "By listing"}
+            label={listing ? "1 listing" : "By listing"}
             selected={listing !== null}
             onPress={() => setIsSheetVisible(true)}
           />

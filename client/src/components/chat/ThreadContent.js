@@ -1,19 +1,14 @@
 import { useRef } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useSocketEvent } from "../../context/SocketContext";
-import { useMessages, useReadReceipts, useSendMessage } from "../../hooks/useMessages";
 import { useMessageDraft } from "../../hooks/useMessageDraft";
+import { useSendMessage } from "../../hooks/useMessages";
 import { spacing } from "../../theme/theme";
-import { flattenPages } from "../../utils/pagination";
-import { QueryContent } from "../shared/QueryContent";
 import { ChatOfflineBanner } from "./ChatOfflineBanner";
 import { Composer } from "./Composer";
-import { MessageList } from "./MessageList";
 import { NewThreadState } from "./NewThreadState";
-import { buildThreadRows } from "./threadRows";
-import { ThreadSkeleton } from "./ThreadSkeleton";
+import { ThreadMessages } from "./ThreadMessages";
 
 /** A loaded thread's messages and composer, kept above the keyboard. */
 export function ThreadContent({ target, thread, unsentMessages }) {
@@ -21,16 +16,8 @@ export function ThreadContent({ target, thread, unsentMessages }) {
   const listRef = useRef(null);
   const [draft, setDraft] = useMessageDraft(thread);
   const sendMessage = useSendMessage(target, thread);
-  const historyQuery = useMessages(thread.conversationId);
-  const messages = flattenPages(historyQuery.data);
-  const rows = buildThreadRows({
-    thread,
-    messages,
-    unsentMessages,
-    hasOlderMessages: historyQuery.hasNextPage,
-  });
-  useReadReceipts(thread, messages);
-  useMessageAnnouncements(thread);
+  const isEmpty =
+    thread.conversationId === null && thread.viewingRequest === null && unsentMessages.length === 0;
 
   const appendToDraft = (text) => setDraft(`${draft} ${text}`.trim());
 
@@ -38,25 +25,6 @@ export function ThreadContent({ target, thread, unsentMessages }) {
     sendMessage(draft.trim());
     setDraft("");
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
-  function renderMessages() {
-    const list = (
-      <MessageList listRef={listRef} thread={thread} rows={rows} historyQuery={historyQuery} />
-    );
-    if (unsentMessages.length > 0) return list;
-    if (thread.conversationId === null) {
-      return rows.length > 0 ? (
-        list
-      ) : (
-        <NewThreadState thread={thread} onSelectQuestion={appendToDraft} />
-      );
-    }
-    return (
-      <QueryContent query={historyQuery} skeleton={<ThreadSkeleton />}>
-        {() => list}
-      </QueryContent>
-    );
   }
 
   return (
@@ -67,18 +35,16 @@ export function ThreadContent({ target, thread, unsentMessages }) {
       style={styles.fill}
     >
       <ChatOfflineBanner unsentMessages={unsentMessages} />
-      <View style={styles.fill}>{renderMessages()}</View>
+      <View style={styles.fill}>
+        {isEmpty && thread.restriction === null ? (
+          <NewThreadState thread={thread} onSelectQuestion={appendToDraft} />
+        ) : (
+          <ThreadMessages listRef={listRef} thread={thread} unsentMessages={unsentMessages} />
+        )}
+      </View>
       <Composer thread={thread} value={draft} onChange={setDraft} onSend={sendDraft} />
     </KeyboardAvoidingView>
   );
-}
-
-function useMessageAnnouncements({ conversationId, otherParty }) {
-  useSocketEvent("message.new", (message) => {
-    if (message.conversationId === conversationId && message.senderId === otherParty.id) {
-      AccessibilityInfo.announceForAccessibility(`${otherParty.firstName}: ${message.body}`);
-    }
-  });
 }
 
 const styles = StyleSheet.create({

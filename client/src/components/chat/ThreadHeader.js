@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useDialer } from "../../hooks/useDialer";
+import { useOpenViewing } from "../../hooks/useOpenViewing";
 import { colors } from "../../theme/theme";
 import { useBlockUser } from "../safety/useBlockUser";
 import { ActionMenu } from "../shared/ActionMenu";
@@ -22,13 +23,14 @@ function useHasRoomForListing() {
 
 function useThreadActions({ otherParty, viewingRequest, restriction, blockedByCaller }) {
   const navigation = useNavigation();
+  const openViewing = useOpenViewing();
   const { confirmBlock, confirmUnblock } = useBlockUser();
   const { id, firstName: name } = otherParty;
 
   const viewingAction = {
     label: "Open viewing request",
     icon: "calendar",
-    onPress: () => navigation.navigate("ViewingRequest", { requestId: viewingRequest.id }),
+    onPress: () => openViewing(viewingRequest.id),
   };
   const reportAction = {
     label: `Report ${name}`,

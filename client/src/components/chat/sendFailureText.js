@@ -6,7 +6,6 @@ const LISTING_CLOSED_TEXT = "This space is closed to new chats.";
 const TEXT_BY_CODE = {
   listing_unavailable: LISTING_CLOSED_TEXT,
   not_found: LISTING_CLOSED_TEXT,
-  own_listing: "This is your own listing.",
   rate_limited: "You've sent a lot in a short time. Try again later.",
 };
 

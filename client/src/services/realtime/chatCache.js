@@ -1,62 +1,73 @@
+import { flattenPages } from "../../utils/pagination";
 import { getThreadKey } from "../../utils/threads";
+import { applyReadReceipt, EMPTY_HISTORY, hasSequenceGap, insertMessage } from "./messageHistory";
 import { refreshQueries, updateQueryData } from "./queryRefresh";
 
 export const chatKeys = {
   conversations: ["conversations"],
   inbox: ["conversations", "inbox"],
+  inboxLists: ["conversations", "inbox", "list"],
+  inboxSummary: ["conversations", "inbox", "summary"],
+  listings: ["conversations", "listings"],
   threads: ["conversations", "thread"],
   thread: (target) => ["conversations", "thread", target],
   messages: (conversationId) => ["messages", conversationId],
 };
 
-const EMPTY_HISTORY = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
+const THREAD_DEFAULTS = {
+  phone: null,
+  viewingRequest: null,
+  restriction: null,
+  blockedByCaller: false,
+};
 
-function getLastSequence(history) {
-  return history.pages[0].items[0]?.sequence ?? 0;
+function findConversationId(queryClient, threadKey) {
+  const conversation = queryClient
+    .getQueriesData({ queryKey: chatKeys.inboxLists })
+    .flatMap(([, data]) => flattenPages(data))
+    .find((candidate) => getThreadKey(candidate) === threadKey);
+  return conversation?.id ?? null;
 }
 
-/** Accepts only the next message in sequence, so that a history has no gap and no duplicate. */
-function prependMessage(history, message) {
-  if (message.sequence !== getLastSequence(history) + 1) return history;
-  const [firstPage, ...olderPages] = history.pages;
-  return {
-    ...history,
-    pages: [{ ...firstPage, items: [message, ...firstPage.items] }, ...olderPages],
-  };
+/** Caches a partial thread, with at least `listing` and `otherParty`, unless one is cached. */
+export function cacheThreadPreview(queryClient, target, preview) {
+  const conversationId =
+    preview.conversationId ?? findConversationId(queryClient, getThreadKey(preview));
+  queryClient.setQueryData(chatKeys.thread(target), (thread) => ({
+    ...THREAD_DEFAULTS,
+    ...preview,
+    ...thread,
+    conversationId: thread?.conversationId ?? conversationId,
+  }));
 }
 
-/** Adds a message to its cached history, or refetches a history that lacks earlier messages. */
+/** Adds a message to its cached history, and refetches that history if it lacks earlier ones. */
 export async function cacheMessage(queryClient, message) {
   const queryKey = chatKeys.messages(message.conversationId);
-  await updateQueryData(queryClient, queryKey, (history) => prependMessage(history, message));
-  const history = queryClient.getQueryData(queryKey) ?? EMPTY_HISTORY;
-  if (getLastSequence(history) < message.sequence) await refreshQueries(queryClient, queryKey);
+  await updateQueryData(queryClient, queryKey, (history) => insertMessage(history, message));
+  const history = queryClient.getQueryData(queryKey);
+  if (history === undefined || hasSequenceGap(history)) await refreshQueries(queryClient, queryKey);
 }
 
-/** Caches an acknowledged message, and the conversation that it may have created for its thread. */
+/**
+ * Caches an acknowledged message, and the conversation that it may have created for its thread. The
+ * message is leaving the queue, so it is cached even if its history has not loaded.
+ */
 export function cacheSentMessage(queryClient, threadKey, message) {
-  const { conversationId, sequence } = message;
+  const { conversationId } = message;
   queryClient.setQueriesData({ queryKey: chatKeys.threads }, (thread) =>
     thread && getThreadKey(thread) === threadKey ? { ...thread, conversationId } : undefined,
   );
-  if (sequence === 1) {
-    queryClient.setQueryData(
-      chatKeys.messages(conversationId),
-      (history = EMPTY_HISTORY) => history,
-    );
-  }
+  queryClient.setQueryData(
+    chatKeys.messages(conversationId),
+    (history) => history ?? EMPTY_HISTORY,
+  );
   return cacheMessage(queryClient, message);
 }
 
-/** Applies the payload of `message.read` to the cached history. */
-export function cacheReadReceipt(queryClient, { conversationId, readerId, sequence, readAt }) {
-  const markRead = (message) =>
-    message.readAt === null && message.senderId !== readerId && message.sequence <= sequence
-      ? { ...message, readAt }
-      : message;
-
-  return updateQueryData(queryClient, chatKeys.messages(conversationId), (history) => ({
-    ...history,
-    pages: history.pages.map((page) => ({ ...page, items: page.items.map(markRead) })),
-  }));
+/** Takes the payload of `message.read`. */
+export function cacheReadReceipt(queryClient, receipt) {
+  return updateQueryData(queryClient, chatKeys.messages(receipt.conversationId), (history) =>
+    applyReadReceipt(history, receipt),
+  );
 }
