@@ -1,4 +1,4 @@
-const { findExistingTokenIds } = require("../services/auth/tokenExistence");
+const { findExistingTokenIds } = require("../services/auth/tokens");
 const { CLOSE_CODES } = require("./closeCodes");
 
 /**

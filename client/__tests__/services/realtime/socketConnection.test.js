@@ -122,6 +122,17 @@ test("keeps a socket whose ping gets a pong", () => {
   expect(server.sockets).toMatchObject([{ isClosed: false }]);
 });
 
+test("closes a socket that opens after it was replaced", () => {
+  const { server, connection } = startConnection();
+  const [replacedSocket] = server.sockets;
+  connection.connect();
+  replacedSocket.isClosed = false;
+
+  replacedSocket.onopen();
+
+  expect(replacedSocket.isClosed).toBe(true);
+});
+
 test("cancels a pending reconnect on disconnect", () => {
   const { server, connection } = startConnection();
   server.closeConnection();

@@ -17,6 +17,14 @@ function calculateReconnectDelay(failureCount) {
   return Math.min(delayMs, MAX_RECONNECT_DELAY_MS);
 }
 
+function closeSocket(socket) {
+  // Android ignores close() during the handshake, and opens the socket later.
+  socket.onopen = () => socket.close();
+  socket.onmessage = null;
+  socket.onclose = null;
+  socket.close();
+}
+
 /**
  * Creates a connection to the server's /ws endpoint, which reconnects until `disconnect` is
  * called. Its owner watches connectivity and app state.
@@ -76,10 +84,7 @@ export function createSocketConnection({ apiUrl, token, createWebSocket }) {
   function releaseSocket(closeCode) {
     clearTimeout(timer);
     if (socket !== null) {
-      socket.onopen = null;
-      socket.onmessage = null;
-      socket.onclose = null;
-      socket.close();
+      closeSocket(socket);
       socket = null;
     }
     if (isOpen) {
