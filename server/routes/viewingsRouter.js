@@ -2,7 +2,6 @@ const { Router } = require("express");
 const { serializePage } = require("../serializers/pageSerializer");
 const { serializeViewing } = require("../serializers/viewingSerializer");
 const { rateViewing, requestCheck, updateViewing } = require("../services/viewings/viewingActions");
-const { getCalendarFile } = require("../services/viewings/viewingCalendar");
 const { requestViewing } = require("../services/viewings/viewingCreation");
 const { getViewingDetails } = require("../services/viewings/viewingDetails");
 const { findOverlappingSlots } = require("../services/viewings/viewingOverlaps");
@@ -48,11 +47,6 @@ function createViewingsRouter(context) {
   router.post("/viewings/:id/rating", async (request, response) => {
     const input = { ...request.body, id: request.params.id };
     response.json(serializeViewing(await rateViewing(context, request.viewer, input)));
-  });
-
-  router.get("/viewings/:id/calendar", async (request, response) => {
-    const content = await getCalendarFile(context, request.viewer, request.params);
-    response.attachment("viewing.ics").send(content);
   });
 
   return router;

@@ -4,6 +4,7 @@ const { getCheckStatus, isScreeningComplete, SCREENING_FIELDS } = require("../do
 function serializeCheck(check) {
   return {
     id: check.id,
+    userId: check.userId,
     status: check.status,
     consentAt: check.consentAt,
     reviewedAt: check.reviewedAt,

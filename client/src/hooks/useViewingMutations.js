@@ -3,7 +3,6 @@ import { useDevice } from "../context/DeviceContext";
 import { useSnackbar } from "../context/SnackbarContext";
 import {
   createViewing,
-  fetchCalendarFile,
   rateViewing,
   requestCheck,
   updateViewing,
@@ -28,7 +27,7 @@ function storeViewing(queryClient, viewing) {
  * Reports the outcome in a snackbar, because a change of status replaces the card that started it.
  * `showsErrorInline` is for a form, which shows every failure that leaves the form mounted.
  */
-function useViewingMutation(mutationFn, { successMessage, showsErrorInline = false }) {
+function useViewingMutation(mutationFn, { successMessage, showsErrorInline = false } = {}) {
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
   const { playHaptic } = useDevice();
@@ -90,7 +89,7 @@ export function useCancelViewing(viewing, { showsErrorInline } = {}) {
 }
 
 export function useChangeConsent({ id }) {
-  return useViewingMutation((shareScreening) => updateViewing(id, { shareScreening }), {});
+  return useViewingMutation((shareScreening) => updateViewing(id, { shareScreening }));
 }
 
 export function useRequestCheck({ id, seeker }) {
@@ -102,17 +101,5 @@ export function useRequestCheck({ id, seeker }) {
 export function useRateViewing({ id }) {
   return useViewingMutation((rating) => rateViewing(id, rating), {
     successMessage: "Thanks for your rating.",
-  });
-}
-
-export function useAddToCalendar({ id }) {
-  const { shareFile } = useDevice();
-  const showSnackbar = useSnackbar();
-  return useMutation({
-    async mutationFn() {
-      const content = await fetchCalendarFile(id);
-      await shareFile({ name: "viewing.ics", mimeType: "text/calendar", content });
-    },
-    onError: (error) => showSnackbar(getErrorMessage(error)),
   });
 }

@@ -1,10 +1,8 @@
 const ics = require("ics");
 const { getFirstName } = require("../../domain/names");
 const { formatSlot } = require("../../domain/slotFormat");
-const { getOtherRole, getViewingRole } = require("../../domain/viewingAccess");
+const { getOtherRole } = require("../../domain/viewingAccess");
 const { calculateEndTime } = require("../../domain/viewingSlots");
-const { assertViewingStatus } = require("../../domain/viewingStatus");
-const { getOwnViewing } = require("./viewingLookup");
 
 // A calendar replaces an event when it receives the same UID with a higher sequence number.
 function describeEvent(viewing, role) {
@@ -32,22 +30,6 @@ function describeParticipants(context, recipient) {
   };
 }
 
-function renderCalendarFile(context, { viewing, role }, attributes) {
-  const { address, city } = viewing.listing.verifiedVersion;
-  const { error, value } = ics.createEvent({
-    productId: "-//Floorlark//Viewings//EN",
-    uid: `${viewing.id}@floorlark`,
-    timestamp: context.clock.now().getTime(),
-    start: viewing.chosenSlot.getTime(),
-    end: calculateEndTime(viewing.chosenSlot).getTime(),
-    location: `${address}, ${city}`,
-    ...describeEvent(viewing, role),
-    ...attributes,
-  });
-  if (error) throw error;
-  return value;
-}
-
 /**
  * Builds the invitation to an accepted viewing, or its withdrawal once the viewing is cancelled.
  * @param {import("../../context").Context} context
@@ -56,21 +38,20 @@ function renderCalendarFile(context, { viewing, role }, attributes) {
  */
 function buildInvitation(context, { viewing, role }) {
   const method = viewing.status === "cancelled" ? "CANCEL" : "REQUEST";
-  const attributes = { method, ...describeParticipants(context, viewing[role]) };
-  return { method, content: renderCalendarFile(context, { viewing, role }, attributes) };
+  const { address, city } = viewing.listing.verifiedVersion;
+  const { error, value: content } = ics.createEvent({
+    method,
+    productId: "-//Floorlark//Viewings//EN",
+    uid: `${viewing.id}@floorlark`,
+    timestamp: context.clock.now().getTime(),
+    start: viewing.chosenSlot.getTime(),
+    end: calculateEndTime(viewing.chosenSlot).getTime(),
+    location: `${address}, ${city}`,
+    ...describeEvent(viewing, role),
+    ...describeParticipants(context, viewing[role]),
+  });
+  if (error) throw error;
+  return { method, content };
 }
 
-/**
- * @param {import("../../context").Context} context
- * @param {import("../../context").Viewer} viewer
- * @param {{id: string}} input
- * @returns {Promise<string>} The content of an .ics file.
- */
-async function getCalendarFile(context, viewer, { id }) {
-  const viewing = await getOwnViewing(context, viewer, id);
-  assertViewingStatus(viewing, ["accepted"], context.clock.now());
-  const role = getViewingRole(viewing, viewer.id);
-  return renderCalendarFile(context, { viewing, role }, { method: "PUBLISH" });
-}
-
-module.exports = { buildInvitation, getCalendarFile };
+module.exports = { buildInvitation };

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { ViewingsScreen } from "../../../src/components/viewings/list/ViewingsScreen";
+import { DeviceError } from "../../../src/services/device/DeviceError";
 import { NETWORK_FAILURE } from "../../../test/apiStub";
 import {
   buildAcceptedViewing,
@@ -53,19 +54,27 @@ test("a pending request is cancelled after a confirmation", async () => {
   expect(await screen.findByText("You cancelled.")).toBeOnTheScreen();
 });
 
-test("Add to calendar hands the calendar file to the device", async () => {
-  const { device } = await renderViewings([buildAcceptedViewing()], {
-    "GET /viewings/:id/calendar": "BEGIN:VCALENDAR",
-  });
+test("Add to calendar opens a 30-minute event in the listing's time zone", async () => {
+  const { device } = await renderViewings([buildAcceptedViewing()]);
 
   await pressControl("Add to calendar");
 
-  const expectedFile = {
-    name: "viewing.ics",
-    mimeType: "text/calendar",
-    content: "BEGIN:VCALENDAR",
-  };
-  await waitFor(() => expect(device.shareFile).toHaveBeenCalledWith(expectedFile));
+  const expectedEvent = expect.objectContaining({
+    startDate: new Date("2099-01-12T15:00Z"),
+    endDate: new Date("2099-01-12T15:30Z"),
+    timeZone: "America/New_York",
+  });
+  await waitFor(() => expect(device.addCalendarEvent).toHaveBeenCalledWith(expectedEvent));
+});
+
+test("Add to calendar links to the settings when permission is denied", async () => {
+  const { device } = await renderViewings([buildAcceptedViewing()]);
+  device.addCalendarEvent.mockRejectedValue(new DeviceError("calendar_permission_denied"));
+  await pressControl("Add to calendar");
+
+  await pressControl("Settings");
+
+  expect(device.openSettings).toHaveBeenCalled();
 });
 
 test("a completed viewing is rated with the chosen stars", async () => {

@@ -42,7 +42,7 @@ export function CancelViewingSheet({ viewing, visible, onClose }) {
       mutation={cancellation}
       onSubmit={cancellation.mutate}
       component={ReasonField}
-      introduction={`We'll tell ${otherName} and withdraw the calendar invitation.`}
+      introduction={`We'll tell ${otherName} and withdraw the emailed invitation.`}
       maxLength={maxLength}
       {...FIELD_PROPS_BY_ROLE[viewing.role]}
     />

@@ -30,12 +30,6 @@ export async function fetchOverlappingSlots(slots) {
   return response.data.overlappingSlots;
 }
 
-/** @returns {Promise<string>} The content of an .ics file. */
-export async function fetchCalendarFile(id) {
-  const response = await apiClient.get(`/viewings/${id}/calendar`);
-  return response.data;
-}
-
 /**
  * @param {Schemas["ViewingRequestInput"]} input
  * @returns {Promise<{viewing: ViewingRequest, isCreated: boolean}>}
