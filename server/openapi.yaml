@@ -1208,20 +1208,6 @@ paths:
               schema: { $ref: "#/components/schemas/ViewingRequest" }
         default: { $ref: "#/components/responses/Error" }
 
-  /viewings/{id}/calendar:
-    get:
-      operationId: getViewingCalendarFile
-      tags: [Viewings]
-      summary: Download an accepted viewing as an iCalendar file
-      parameters:
-        - $ref: "#/components/parameters/Id"
-      responses:
-        "200":
-          description: The event, with the same UID as the mailed invitation
-          content:
-            text/calendar: {}
-        default: { $ref: "#/components/responses/Error" }
-
   /conversations:
     get:
       operationId: listConversations
