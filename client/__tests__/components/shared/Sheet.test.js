@@ -43,3 +43,12 @@ test("closes on Android's back button", async () => {
   expect(screen.queryByText("Sheet content")).toBeNull();
   expect(screen.getByText("Screen content")).toBeOnTheScreen();
 });
+
+test("closes when another screen opens", async () => {
+  const { navigation } = await renderScreen(ScreenWithSheet, { screens: { Other: () => null } });
+  await screen.findByText("Sheet content");
+
+  await act(async () => navigation.navigate("Other"));
+
+  expect(screen.queryByText("Sheet content")).toBeNull();
+});

@@ -30,7 +30,7 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <View style={styles.backdrop}>
-        <View style={styles.dialog}>
+        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}

@@ -14,7 +14,12 @@ export function FullSheet({ visible, onClose, title, footer, children }) {
       snapPoints={SNAP_POINTS}
       enableDynamicSizing={false}
     >
-      <View role="dialog" aria-label={title} style={styles.fill}>
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={() => onClose()}
+        style={styles.fill}
+      >
         <SheetHeader title={title} onClose={onClose} />
         <View style={styles.fill}>{children}</View>
         {footer ? <StickyFooter>{footer}</StickyFooter> : null}

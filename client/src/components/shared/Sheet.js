@@ -34,7 +34,12 @@ function SheetContent({ title, onClose, footer, contentStyle, children }) {
   }
 
   return (
-    <View role="dialog" aria-label={title} style={styles.dialog}>
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={() => onClose()}
+      style={styles.dialog}
+    >
       <BottomSheetScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal } from "@gorhom/bottom-sheet";
+import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect, useEffectEvent, useRef } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,19 +7,15 @@ import { colors, radius, spacing } from "../../theme/theme";
 import { RegisterOpenSheetContext } from "./SheetProvider";
 
 /**
- * The modal behind `Sheet` and `FullSheet`, controlled by `visible`. A drag down, a backdrop press
- * and Android's back button call `onClose`.
+ * The modal behind `Sheet` and `FullSheet`, controlled by `visible`. A drag down, a backdrop press,
+ * Android's back button and a link that opens another screen call `onClose`.
  */
 export function SheetModal({ visible, onClose, ...modalProps }) {
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const registerOpenSheet = useContext(RegisterOpenSheetContext);
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useCloseOnLeave(visible, onClose);
 
   useEffect(() => {
     if (!visible) return undefined;
@@ -27,12 +24,8 @@ export function SheetModal({ visible, onClose, ...modalProps }) {
     modal.present();
     isPresentedRef.current = true;
     const unregisterOpenSheet = registerOpenSheet();
-    const backSubscription = BackHandler.addEventListener("hardwareBackPress", () =>
-      handleBackPress(),
-    );
 
     return () => {
-      backSubscription.remove();
       unregisterOpenSheet();
       Keyboard.dismiss();
       if (!isPresentedRef.current) return;
@@ -66,6 +59,26 @@ export function SheetModal({ visible, onClose, ...modalProps }) {
       {...modalProps}
     />
   );
+}
+
+// A sheet renders above the navigator, so it would otherwise stay open over the next screen.
+function useCloseOnLeave(visible, onClose) {
+  const navigation = useContext(NavigationContext);
+  const closeSheet = useEffectEvent(() => onClose());
+
+  useEffect(() => {
+    if (!visible) return undefined;
+    const removeBlurListener = navigation?.addListener("blur", () => closeSheet());
+    const backSubscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      closeSheet();
+      return true;
+    });
+
+    return () => {
+      removeBlurListener?.();
+      backSubscription.remove();
+    };
+  }, [visible, navigation]);
 }
 
 function SheetBackdrop({ style, ...backdropProps }) {

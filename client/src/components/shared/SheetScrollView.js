@@ -12,6 +12,9 @@ const KeyboardAwareSheetScrollView = createBottomSheetScrollableComponent(
 export function SheetScrollView(scrollViewProps) {
   return (
     <KeyboardAwareSheetScrollView
+      // The default mode adds a wrapper view. The sheet would attach its scroll gesture to that
+      // wrapper, and the content would not scroll on a phone.
+      mode="layout"
       bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
