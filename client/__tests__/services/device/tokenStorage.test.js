@@ -1,4 +1,10 @@
-import { deleteToken, readToken, writeToken } from "../../../src/services/device/tokenStorage";
+import {
+  deleteToken,
+  readSignedOutTokens,
+  readToken,
+  writeSignedOutTokens,
+  writeToken,
+} from "../../../src/services/device/tokenStorage";
 
 jest.mock("expo-secure-store", () => {
   const entries = new Map();
@@ -20,4 +26,11 @@ test("reads null after the token is deleted", async () => {
   await deleteToken();
 
   expect(await readToken()).toBeNull();
+});
+
+test("keeps the signed-out tokens when the current token is deleted", async () => {
+  await writeSignedOutTokens(["token-1"]);
+  await deleteToken();
+
+  expect(await readSignedOutTokens()).toEqual(["token-1"]);
 });

@@ -95,7 +95,25 @@ test("moves to new focus bounds", () => {
 
   screen.rerender(<ListingsMap {...props} focusBounds={[-75, 40, -73, 42]} />);
 
-  expect(mapCommands.animateToRegion).toHaveBeenLastCalledWith(REGION);
+  expect(mapCommands.animateToRegion).toHaveBeenLastCalledWith(REGION, expect.any(Number));
+});
+
+test("stays still when the focus bounds become the visible bounds", () => {
+  const props = renderMap();
+  fireEvent(screen.getByTestId("native-map"), "regionChangeComplete", REGION, { isGesture: true });
+
+  screen.rerender(<ListingsMap {...props} focusBounds={[-75, 40, -73, 42]} />);
+
+  expect(mapCommands.animateToRegion).not.toHaveBeenCalled();
+});
+
+test("repeats a move that was requested before the map was ready", () => {
+  const props = renderMap();
+  screen.rerender(<ListingsMap {...props} focusBounds={[-75, 40, -73, 42]} />);
+
+  fireEvent(screen.getByTestId("native-map"), "mapReady");
+
+  expect(mapCommands.animateToRegion).toHaveBeenNthCalledWith(2, REGION, 0);
 });
 
 test("does not treat a marker press as a map press", () => {

@@ -44,3 +44,9 @@ test("centers on a new point", () => {
     center: { latitude: 41.9, longitude: -87.6 },
   });
 });
+
+test("leaves the first position to the initial region", () => {
+  render(<PinMap point={POINT} />);
+
+  expect(mapCommands.animateCamera).not.toHaveBeenCalled();
+});

@@ -1,19 +1,12 @@
-import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import ClusteredMapView from "react-native-map-clustering";
 import { UrlTile } from "react-native-maps";
 import { ClusterBubble, getClusterLabel } from "./ClusterBubble";
 import { CustomMarker } from "./CustomMarker";
-import {
-  enclosePoints,
-  isColocated,
-  padBounds,
-  toBounds,
-  toCoordinate,
-  toRegion,
-} from "./mapGeometry";
+import { enclosePoints, isColocated, padBounds, toCoordinate } from "./mapGeometry";
 import { BASE_MAP_PROPS } from "./mapProps";
 import { getPinVariant, PricePin } from "./PricePin";
+import { useMapCamera } from "./useMapCamera";
 import { useMapTiles } from "./useMapTiles";
 
 const CLUSTER_RADIUS = 48;
@@ -33,27 +26,12 @@ export function ListingsMap({
   onTileError,
 }) {
   const { isSupported, tileUrl, markLoaded } = useMapTiles(onTileError);
-  const [initialRegion] = useState(() => toRegion(focusBounds));
-  const mapRef = useRef(null);
-  // Apple Maps does not report whether a gesture caused a region change.
-  const wasTouchedRef = useRef(false);
-
-  const [west, south, east, north] = focusBounds;
-  useEffect(() => {
-    wasTouchedRef.current = false;
-    mapRef.current?.animateToRegion(toRegion([west, south, east, north]));
-  }, [west, south, east, north]);
+  const { cameraProps, markTouched, moveToBounds } = useMapCamera(focusBounds, onBoundsChange);
 
   function handleTouchStart() {
-    wasTouchedRef.current = true;
+    markTouched();
     // Google Maps withholds onMapLoaded while the map keeps moving.
     markLoaded();
-  }
-
-  function handleRegionChange(region, details) {
-    if (wasTouchedRef.current || details?.isGesture) {
-      onBoundsChange(toBounds(region));
-    }
   }
 
   function handleMapPress({ nativeEvent }) {
@@ -68,7 +46,7 @@ export function ListingsMap({
       return;
     }
     const paddedBounds = padBounds(bounds);
-    mapRef.current.animateToRegion(toRegion(paddedBounds));
+    moveToBounds(paddedBounds);
     onZoom?.(paddedBounds);
   }
 
@@ -76,6 +54,7 @@ export function ListingsMap({
     openCluster({ bounds: enclosePoints(features.map(toPoint)), listingCount: features.length });
   }
 
+  // The map raises a tapped pin itself. Changing its zIndex would make Fabric reinsert the markers.
   function renderPin(pin) {
     const variant = getPinVariant(pin.id, selectedPinId, viewedPinIds);
     return (
@@ -83,7 +62,6 @@ export function ListingsMap({
         key={pin.id}
         coordinate={toCoordinate(pin)}
         contentKey={`${pin.label} ${variant}`}
-        zIndex={variant === "selected" ? 1 : 0}
         accessibilityLabel={pin.label}
         onPress={() => onPinPress(pin.id)}
       >
@@ -112,16 +90,14 @@ export function ListingsMap({
     <View style={styles.map} onTouchStart={handleTouchStart}>
       <ClusteredMapView
         {...BASE_MAP_PROPS}
-        ref={mapRef}
+        {...cameraProps}
         style={styles.map}
-        initialRegion={initialRegion}
         radius={CLUSTER_RADIUS}
         spiralEnabled={false}
         animationEnabled={false}
         preserveClusterPressBehavior
         renderCluster={renderPinCluster}
         onClusterPress={handlePinClusterPress}
-        onRegionChangeComplete={handleRegionChange}
         onPress={handleMapPress}
         onMapLoaded={markLoaded}
       >

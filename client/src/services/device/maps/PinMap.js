@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Marker, UrlTile } from "react-native-maps";
 import { colors } from "../../../theme/theme";
+import { isDeepEqual } from "../../../utils/isDeepEqual";
 import { toCoordinate, toRegion } from "./mapGeometry";
 import { BASE_MAP_PROPS } from "./mapProps";
 import { useMapTiles } from "./useMapTiles";
@@ -12,10 +13,15 @@ export function PinMap({ point, onPointChange, onTileError }) {
   const { isSupported, tileUrl, markLoaded } = useMapTiles(onTileError);
   const [initialRegion] = useState(() => toRegion([lng, lat, lng, lat]));
   const mapRef = useRef(null);
+  const centerRef = useRef(toCoordinate(point));
   const isEditable = Boolean(onPointChange);
 
   useEffect(() => {
-    mapRef.current?.animateCamera({ center: toCoordinate({ lat, lng }) });
+    const center = toCoordinate({ lat, lng });
+    // At mount, iOS has not applied `initialRegion` yet, so a move would keep the default zoom.
+    if (isDeepEqual(center, centerRef.current)) return;
+    centerRef.current = center;
+    mapRef.current?.animateCamera({ center });
   }, [lat, lng]);
 
   function movePin({ nativeEvent: { coordinate, action } }) {
