@@ -1,8 +1,19 @@
+const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
+
 const APPLICATION_ID = "com.floorlark.app";
 const BRAND_COLOR = "#0f766e";
 
 // Android draws no map without this key, even when a tile URL is configured.
 const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+
+// Android would mirror the app's English screens on a phone that is set to Arabic or Hebrew.
+function withLeftToRightLayout(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$["android:supportsRtl"] = "false";
+    return manifestConfig;
+  });
+}
 
 module.exports = {
   name: "Floorlark",
@@ -33,6 +44,7 @@ module.exports = {
     },
     // The template or a library declares these, and the app uses none of them.
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_CALENDAR",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.VIBRATE",
@@ -74,6 +86,7 @@ module.exports = {
     ],
     ["expo-secure-store", { faceIDPermission: false }],
     ["react-native-maps", { androidGoogleMapsApiKey }],
+    withLeftToRightLayout,
   ],
   extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
 };
