@@ -1,22 +1,25 @@
 import { readFile } from "node:fs/promises";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { notifyManager } from "@tanstack/react-query";
 import { cleanupAsync, renderAsync } from "@testing-library/react-native";
 import WebSocket from "ws";
 import { startBackend } from "../../e2e/support/backend";
 import { App } from "../src/App";
 import { writeSession } from "../src/services/storage/sessionStorage";
 import { createFakeDevice } from "./fakeDevice";
+import { renderOnDevice } from "./renderScreen";
 
 /**
- * Runs a real server with an empty database for the enclosing file or describe block.
+ * Runs a real server for the enclosing file.
  *
+ * @param {{seed?: boolean}} [options] Without `seed`, the database is empty.
  * @returns {Awaited<ReturnType<typeof startBackend>>} Populated before the first test.
  */
-export function setUpBackend() {
+export function setUpBackend(options) {
   const backend = {};
   beforeAll(async () => {
-    ignoreActWarnings();
-    Object.assign(backend, await startBackend());
+    disableActEnvironment();
+    Object.assign(backend, await startBackend(options));
   });
   afterAll(() => backend.stop?.());
   return backend;
@@ -28,15 +31,15 @@ export function setUpBackend() {
  *
  * @returns {Promise<ReturnType<typeof createFakeDevice>>}
  */
-export async function launchApp(backend, { user, ...deviceOverrides } = {}) {
-  await cleanupAsync();
-  await AsyncStorage.clear();
-  const device = createConnectedDevice({ apiUrl: backend.url, ...deviceOverrides });
-  if (user) {
-    await writeSession(device, user);
-  }
+export async function launchApp(backend, options = {}) {
+  const device = await installApp(backend, options);
   await renderAsync(<App device={device} />);
   return device;
+}
+
+/** Like `launchApp`, for one screen component with the route parameters `params`. */
+export async function launchScreen(backend, component, { user, params }) {
+  await renderOnDevice(component, await installApp(backend, { user }), { params });
 }
 
 /** Closes the app and opens it again with the same storage and token. */
@@ -45,13 +48,21 @@ export async function restartApp(device) {
   await renderAsync(<App device={device} />);
 }
 
-// Real responses and socket events arrive at any time, so their updates cannot be wrapped in act.
-// Clearing IS_REACT_ACT_ENVIRONMENT is not enough: Testing Library sets it around each event.
-function ignoreActWarnings() {
-  const logError = console.error;
-  console.error = (message, ...details) => {
-    if (!String(message).includes("was not wrapped in act")) logError(message, ...details);
-  };
+// Real responses and socket events arrive at any time, so React schedules their updates itself, as
+// on a phone, and a test waits for their result.
+function disableActEnvironment() {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  notifyManager.setNotifyFunction((notify) => notify());
+}
+
+async function installApp(backend, { user, ...deviceOverrides }) {
+  await cleanupAsync();
+  await AsyncStorage.clear();
+  const device = createConnectedDevice({ apiUrl: backend.url, ...deviceOverrides });
+  if (user) {
+    await writeSession(device, user);
+  }
+  return device;
 }
 
 function createConnectedDevice(options) {

@@ -18,15 +18,20 @@ const Stack = createNativeStackNavigator();
  *   `screens` maps route names to further screen components.
  * @returns `onNavigate` is called with the name and params of any route that is not in `screens`.
  */
-export async function renderScreen(subject, { params, screens = {}, ...stubOptions } = {}) {
+export async function renderScreen(subject, { params, screens, ...stubOptions } = {}) {
   const stubs = await prepareStubs(stubOptions);
+  return { ...stubs, ...(await renderOnDevice(subject, stubs.device, { params, screens })) };
+}
+
+/** Like `renderScreen`, with the API and the stored session that the caller has set up. */
+export async function renderOnDevice(subject, device, { params, screens }) {
   const navigation = createNavigationContainerRef();
   const onNavigate = jest.fn();
   const Subject = isValidElement(subject) ? () => subject : subject;
   const componentsByName = { Previous: PreviousScreen, Subject, ...screens };
 
   await renderAsync(
-    <AppProviders device={stubs.device}>
+    <AppProviders device={device}>
       <NavigationContainer
         ref={navigation}
         initialState={{ routes: [{ name: "Previous" }, { name: "Subject", params }] }}
@@ -42,7 +47,7 @@ export async function renderScreen(subject, { params, screens = {}, ...stubOptio
       </NavigationContainer>
     </AppProviders>,
   );
-  return { ...stubs, navigation, onNavigate };
+  return { navigation, onNavigate };
 }
 
 function PreviousScreen() {
