@@ -1,7 +1,9 @@
-// Usage: node e2e/screenshots.js [PATTERN ...]
+// Usage: node e2e/screenshots.js [--font-scale=2] [PATTERN ...]
 // Captures the scenarios of e2e/screens/ whose "file/name" matches a pattern, or all of them.
+// --font-scale emulates the phone's text size setting.
 const fs = require("node:fs");
 const path = require("node:path");
+const { parseArgs } = require("node:util");
 const { findAccessibilityViolations } = require("./support/accessibility");
 const { getScreenshotName, writeContactSheet } = require("./support/contactSheet");
 const { startEnvironment } = require("./support/environment");
@@ -56,8 +58,9 @@ async function runScenario(scenario, app, backend) {
 }
 
 // A scenario that fails is still captured, since the picture usually shows the cause.
-async function captureScenario(scenario, { backend, createApp }) {
+async function captureScenario(scenario, { backend, createApp }, fontScale) {
   const app = await createApp();
+  await app.setFontScale(fontScale);
   const problems = [];
   await runScenario(scenario, app, backend).catch((error) => problems.push(error.message));
   for (const size of PHONE_SIZES) {
@@ -72,8 +75,18 @@ async function captureScenario(scenario, { backend, createApp }) {
   return problems;
 }
 
+function parseArguments() {
+  const options = { "font-scale": { type: "string", default: "1" } };
+  const { values, positionals } = parseArgs({ options, allowPositionals: true });
+  const fontScale = Number(values["font-scale"]);
+  if (!(fontScale > 0)) {
+    throw new Error(`--font-scale must be a positive number, received "${values["font-scale"]}"`);
+  }
+  return { fontScale, patterns: positionals };
+}
+
 async function main() {
-  const patterns = process.argv.slice(2);
+  const { fontScale, patterns } = parseArguments();
   const scenarios = loadScenarios(patterns);
   if (scenarios.length === 0) {
     throw new Error(`No scenario matches ${patterns.join(" or ")}`);
@@ -81,7 +94,7 @@ async function main() {
   const environment = await startEnvironment({ seed: true });
   try {
     for (const scenario of scenarios) {
-      const problems = await captureScenario(scenario, environment);
+      const problems = await captureScenario(scenario, environment, fontScale);
       console.log(
         [`${problems.length > 0 ? "FAIL" : "ok"} ${scenario.name}`, ...problems].join("\n  "),
       );

@@ -61,6 +61,11 @@ class AppPage {
     return this.#storeBeforeLoad("preview.photoPermission", "denied");
   }
 
+  /** Emulates the phone's text size setting from the next `open`; 2 is 200%. */
+  setFontScale(fontScale) {
+    return this.#storeBeforeLoad("preview.fontScale", fontScale);
+  }
+
   /** Launches the app at a deep link path. */
   async open(path = "/") {
     await this.page.goto(this.#previewUrl + path);
