@@ -29,10 +29,11 @@ export function PaginatedList({
   const refreshProps = usePullToRefresh(onRefresh);
   const rows = useMemo(() => items ?? flattenPages(query.data), [items, query.data]);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+    // By default, fetchNextPage would cancel a running refetch and leave the loaded pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderContent() {
