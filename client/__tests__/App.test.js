@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildErrorResponse } from "../test/apiStub";
 import { buildSession } from "../test/factories/accounts";
 import { buildListing, buildListingCard } from "../test/factories/listings";
@@ -67,4 +67,27 @@ test("Back from a deep link at launch leads to Browse", async () => {
   await pressControl("Back");
 
   expect(await screen.findByRole("tab", { name: "Browse", selected: true })).toBeOnTheScreen();
+});
+
+test("opens a launch link that the system reports late", async () => {
+  const listing = buildListing();
+  await renderApp({
+    url: new Promise((resolve) => setTimeout(resolve, 1000, `floorlark://listings/${listing.id}`)),
+    api: { [`GET /listings/${listing.id}`]: listing },
+  });
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(await screen.findByText(listing.title)).toBeOnTheScreen();
+});
+
+test("a tab keeps its selected segment while another tab is open", async () => {
+  await renderApp();
+  await pressControl("Saved", "tab");
+  await pressControl("Searches", "tab");
+
+  await pressControl("Browse", "tab");
+  await pressControl("Saved", "tab");
+
+  expect(screen.getByRole("tab", { name: "Searches", selected: true })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useReducedMotion } from "react-native-reanimated";
 import { SheetProvider } from "../components/shared/SheetProvider";
 import { useAuth } from "../context/AuthContext";
 import { useDevice } from "../context/DeviceContext";
@@ -17,6 +18,8 @@ const NAVIGATION_THEME = {
 
 // Not `presentation: "modal"`: on iOS that would cover the app's sheets, snackbars and banners.
 const MODAL_OPTIONS = { animation: "slide_from_bottom", animationDuration: 300 };
+// iOS reduces only its default transition by itself.
+const REDUCED_MOTION_MODAL_OPTIONS = { ...MODAL_OPTIONS, animation: "fade" };
 
 const WELCOME_STATE = { routes: [{ name: "Welcome" }] };
 
@@ -24,6 +27,7 @@ export function RootNavigator() {
   const { hideSplashScreen } = useDevice();
   const { isSignedIn, hasChosenGuest, endReason } = useAuth();
   const initialRouteName = isSignedIn || hasChosenGuest ? "Tabs" : "Welcome";
+  const modalOptions = useReducedMotion() ? REDUCED_MOTION_MODAL_OPTIONS : MODAL_OPTIONS;
 
   return (
     <NavigationContainer
@@ -42,7 +46,7 @@ export function RootNavigator() {
               name={name}
               component={component}
               getId={getId}
-              options={{ ...(isModal && MODAL_OPTIONS), ...options }}
+              options={{ ...(isModal && modalOptions), ...options }}
             />
           ))}
         </Stack.Navigator>

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "../components/shared/AppText";
 import { CountBadge } from "../components/shared/CountBadge";
 import { Icon } from "../components/shared/Icon";
+import { TabList } from "../components/shared/TabList";
 import { Touchable } from "../components/shared/Touchable";
 import { colors, spacing } from "../theme/theme";
 import { TAB_ROUTES } from "./routes";
@@ -11,11 +12,13 @@ const useNoBadgeCount = () => 0;
 export function TabBar({ state, navigation, insets }) {
   function selectTab(route, isSelected) {
     const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+    if (isSelected || event.defaultPrevented) return;
+    // Without `merge`, the tab would lose its params, which hold its selected segment.
+    navigation.navigate(route.name, undefined, { merge: true });
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <TabList style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
@@ -24,7 +27,7 @@ export function TabBar({ state, navigation, insets }) {
           onPress={() => selectTab(route, index === state.index)}
         />
       ))}
-    </View>
+    </TabList>
   );
 }
 

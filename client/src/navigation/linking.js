@@ -1,3 +1,4 @@
+import { Linking } from "react-native";
 import { STACK_ROUTES, TAB_ROUTES } from "./routes";
 
 function getPathsByName(routes) {
@@ -8,6 +9,8 @@ function getPathsByName(routes) {
 
 export const linking = {
   prefixes: ["floorlark://"],
+  // The default times out after 150 ms, which drops the link on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // Puts the tabs below a deep-linked screen, so that Back works after a cold start.
     initialRouteName: "Tabs",

@@ -69,5 +69,8 @@ export const shadows = {
 
 export const opacity = { pressed: 0.7, disabled: 0.45 };
 
-/** Font scale limit for text in bars whose height cannot follow the content. */
+/** The largest font scale that the layouts support. iOS's accessibility sizes reach 3.6. */
+export const FONT_SCALE_LIMIT = 2;
+
+/** Font scale limit for text in bars and controls that cannot scroll or wrap. */
 export const BAR_FONT_SCALE_LIMIT = 1.3;

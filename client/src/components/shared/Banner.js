@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { colors, spacing } from "../../theme/theme";
-import { AppText } from "./AppText";
+import { AppText, BarFontScale } from "./AppText";
 import { Icon } from "./Icon";
 
 /** A full-width amber message below a header, announced when it appears. */
@@ -10,13 +10,15 @@ export function Banner({ icon, message, trailing }) {
   useAnnouncement(message);
 
   return (
-    <Animated.View entering={FadeIn} style={styles.banner}>
-      <Icon name={icon} size={16} color={colors.warning} />
-      <AppText role="alert" variant="label" color={colors.warning} style={styles.message}>
-        {message}
-      </AppText>
-      {trailing}
-    </Animated.View>
+    <BarFontScale>
+      <Animated.View entering={FadeIn} style={styles.banner}>
+        <Icon name={icon} size={16} color={colors.warning} />
+        <AppText role="alert" variant="label" color={colors.warning} style={styles.message}>
+          {message}
+        </AppText>
+        {trailing}
+      </Animated.View>
+    </BarFontScale>
   );
 }
 

@@ -26,6 +26,7 @@ export function ButtonRow({ grow = "all", style, children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  cell: { maxWidth: "100%" },
-  growing: { flexGrow: 1, minWidth: "40%" },
+  // A cell fills a line that it has to itself, and yields the spare width to a growing neighbor.
+  cell: { flexGrow: 1, maxWidth: "100%" },
+  growing: { flexGrow: 1000, minWidth: "40%" },
 });

@@ -43,7 +43,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: "100%", justifyContent: "center" },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingVertical: 3,
+  },
   chip: {
     minHeight: 38,
     minWidth: sizes.touchTarget,

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, spacing } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+
+// When the text would be narrower than this, the value or trailing element wraps below it.
+const MIN_TEXT_WIDTH = 80;
 
 /**
  * A menu row: `icon` or a `leading` element, `title`, `subtitle`, then `value` text or a `trailing`
@@ -21,6 +24,7 @@ export function ListRow({
   style,
   ...containerProps
 }) {
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -30,25 +34,22 @@ export function ListRow({
       ) : (
         leading
       )}
-      <View style={styles.text}>
-        <AppText color={destructive ? colors.error : colors.text}>{title}</AppText>
-        {subtitle ? (
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText color={destructive ? colors.error : colors.text}>{title}</AppText>
+          {subtitle ? (
+            <AppText variant="bodySmall" color={colors.textSecondary}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
           <AppText variant="bodySmall" color={colors.textSecondary}>
-            {subtitle}
+            {value}
           </AppText>
         ) : null}
+        {trailing}
       </View>
-      {value ? (
-        <AppText
-          variant="bodySmall"
-          color={colors.textSecondary}
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
       {showChevron && <Icon name="chevron-right" color={colors.placeholder} />}
     </Container>
   );
@@ -63,6 +64,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
-  value: { maxWidth: "50%" },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.sm },
   clearButton: { marginRight: -spacing.md },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BAR_FONT_SCALE_LIMIT, colors, spacing } from "../../theme/theme";
-import { AppText } from "./AppText";
+import { colors, spacing } from "../../theme/theme";
+import { AppText, BarFontScale } from "./AppText";
 import { IconButton } from "./IconButton";
 
 const LEADING_BUTTONS = {
@@ -29,29 +29,30 @@ export function ScreenHeader({
   const leadingButton = LEADING_BUTTONS[variant];
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.titleRow}>
-        {leadingButton && (
-          <IconButton
-            {...leadingButton}
-            onPress={onBack ?? (() => navigation.goBack())}
-            style={styles.leadingButton}
-          />
-        )}
-        <AppText
-          role="heading"
-          variant={leadingButton ? "heading" : "title"}
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {action}
-        {iconActions ? <View style={styles.iconActions}>{iconActions}</View> : null}
+    <BarFontScale>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <View style={styles.titleRow}>
+          {leadingButton && (
+            <IconButton
+              {...leadingButton}
+              onPress={onBack ?? (() => navigation.goBack())}
+              style={styles.leadingButton}
+            />
+          )}
+          <AppText
+            role="heading"
+            variant={leadingButton ? "heading" : "title"}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {action}
+          {iconActions ? <View style={styles.iconActions}>{iconActions}</View> : null}
+        </View>
+        {children ? <View style={[styles.content, contentStyle]}>{children}</View> : null}
       </View>
-      {children ? <View style={[styles.content, contentStyle]}>{children}</View> : null}
-    </View>
+    </BarFontScale>
   );
 }
 

@@ -1,5 +1,12 @@
 import { StyleSheet, TextInput, View } from "react-native";
-import { colors, radius, sizes, spacing, typography } from "../../theme/theme";
+import {
+  BAR_FONT_SCALE_LIMIT,
+  colors,
+  radius,
+  sizes,
+  spacing,
+  typography,
+} from "../../theme/theme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 
@@ -11,6 +18,7 @@ export function SearchField({ value, onChange, placeholder, style, ...inputProps
       <TextInput
         role="searchbox"
         accessibilityLabel={placeholder}
+        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
@@ -35,7 +43,6 @@ export function SearchField({ value, onChange, placeholder, style, ...inputProps
 
 const styles = StyleSheet.create({
   field: {
-    minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: spacing.md,
@@ -45,11 +52,9 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    alignSelf: "stretch",
+    minHeight: sizes.touchTarget,
     padding: spacing.sm,
     color: colors.text,
     fontSize: typography.body.fontSize,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
 });

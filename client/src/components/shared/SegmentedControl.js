@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { colors, radius, shadows, sizes, spacing } from "../../theme/theme";
+import { BAR_FONT_SCALE_LIMIT, colors, radius, shadows, sizes, spacing } from "../../theme/theme";
 import { AppText } from "./AppText";
+import { TabList } from "./TabList";
 import { Touchable } from "./Touchable";
 
 /** Two to four exclusive `options` ({value, label}). `role` of a segment is tab or radio. */
@@ -13,13 +14,10 @@ export function SegmentedControl({
   style,
 }) {
   const isTabList = role === "tab";
+  const Container = isTabList ? TabList : RadioGroup;
 
   return (
-    <View
-      role={isTabList ? "tablist" : "radiogroup"}
-      aria-label={accessibilityLabel}
-      style={[styles.track, style]}
-    >
+    <Container aria-label={accessibilityLabel} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -35,6 +33,7 @@ export function SegmentedControl({
               <AppText
                 variant="label"
                 align="center"
+                maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
                 color={isSelected ? colors.primary : colors.textSecondary}
                 style={!isSelected && styles.unselectedLabel}
               >
@@ -44,8 +43,12 @@ export function SegmentedControl({
           </Touchable>
         );
       })}
-    </View>
+    </Container>
   );
+}
+
+function RadioGroup(viewProps) {
+  return <View role="radiogroup" {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,20 +1,22 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radius, spacing } from "../../theme/theme";
-import { AppText } from "./AppText";
+import { AppText, BarFontScale } from "./AppText";
 import { IconButton } from "./IconButton";
 
 /** A sheet's drag handle, title and close button. */
 export function SheetHeader({ title, onClose }) {
   return (
-    <View style={styles.header}>
-      <SheetHandle />
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-          {title}
-        </AppText>
-        <IconButton icon="x" label="Close" onPress={() => onClose()} />
+    <BarFontScale>
+      <View style={styles.header}>
+        <SheetHandle />
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="x" label="Close" onPress={() => onClose()} />
+        </View>
       </View>
-    </View>
+    </BarFontScale>
   );
 }
 

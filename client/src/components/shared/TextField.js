@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { colors, spacing, typography } from "../../theme/theme";
+import { colors, FONT_SCALE_LIMIT, sizes, spacing, typography } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { Field } from "./Field";
 import { InputFrame } from "./InputFrame";
@@ -46,6 +46,7 @@ export function TextField({
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={FONT_SCALE_LIMIT}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.primary}
           value={text}
@@ -74,14 +75,12 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: sizes.touchTarget,
     alignSelf: "stretch",
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     color: colors.text,
     fontSize: typography.body.fontSize,
-    // InputFrame draws the focus indicator.
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: 104,

@@ -4,7 +4,6 @@ import { browseErrorMessages } from "./browse";
 import { chatErrorMessages } from "./chat";
 import { commonErrorMessages, MESSAGES_BY_STATUS, UNKNOWN_ERROR_MESSAGE } from "./common";
 import { deviceErrorMessages } from "./device";
-import { listingDetailErrorMessages } from "./listingDetail";
 import { listingEditorErrorMessages } from "./listingEditor";
 import { listingImportErrorMessages } from "./listingImport";
 import { moderationErrorMessages } from "./moderation";
@@ -22,7 +21,6 @@ const MESSAGES = {
   ...browseErrorMessages,
   ...chatErrorMessages,
   ...deviceErrorMessages,
-  ...listingDetailErrorMessages,
   ...listingEditorErrorMessages,
   ...listingImportErrorMessages,
   ...moderationErrorMessages,
