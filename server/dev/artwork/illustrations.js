@@ -6,7 +6,6 @@ const { SCENES } = require("./scenes");
 const ACCENT_COLORS = [PALETTE.teal, PALETTE.mustard, PALETTE.terracotta, PALETTE.navy];
 
 const DEFINITIONS = `
-  <filter id="blur" x="-30%" y="-100%" width="160%" height="300%"><feGaussianBlur stdDeviation="9"/></filter>
   <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#9fd3f2"/><stop offset=".8" stop-color="#fdf5e3"/></linearGradient>
   <linearGradient id="screen" y2="1"><stop stop-color="#fcd9a8"/><stop offset="1" stop-color="#5cc8c0"/></linearGradient>
   <linearGradient id="wallShade" x2="0" y2="1"><stop stop-opacity=".12"/><stop offset=".4" stop-opacity="0"/></linearGradient>

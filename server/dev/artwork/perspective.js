@@ -4,6 +4,7 @@ const IMAGE_HEIGHT = 1067;
 const HORIZON_Y = 440;
 const FOCAL_LENGTH = 1300;
 const CAMERA_HEIGHT = 1.5;
+const SHADOW_STROKE_WIDTHS = [0, 5, 10, 16, 22, 30];
 
 function projectPoint([x, y, z]) {
   const scale = FOCAL_LENGTH / z;
@@ -18,9 +19,9 @@ function shadeColor(hexColor, amount) {
   return `#${Buffer.from(mixed).toString("hex")}`;
 }
 
-function drawPolygon(points, fill, { opacity = 1, rounding = 0, filter = "none" } = {}) {
+function drawPolygon(points, fill, { opacity = 1, rounding = 0 } = {}) {
   return `<polygon points="${points.map(projectPoint).join(" ")}" fill="${fill}" stroke="${fill}"
-    stroke-width="${rounding}" stroke-linejoin="round" opacity="${opacity}" filter="${filter}"/>`;
+    stroke-width="${rounding}" stroke-linejoin="round" opacity="${opacity}"/>`;
 }
 
 /** Draws an axis-aligned rectangle. One of x, y and z is a number; the other two are ranges. */
@@ -54,8 +55,12 @@ function drawBox({ x, y, z }, color, rounding = 1) {
     .join("");
 }
 
+// Translucent layers give a soft edge. A blur filter doubles the time to render the scenes.
 function drawFloorShadow({ x, z }) {
-  return drawPlane({ x, y: 0, z }, "#2b1d12", { opacity: 0.24, filter: "url(#blur)" });
+  const layers = SHADOW_STROKE_WIDTHS.map((rounding) =>
+    drawPlane({ x, y: 0, z }, "#2b1d12", { opacity: 0.035, rounding }),
+  );
+  return layers.join("");
 }
 
 /** Places flat SVG content, drawn in metres with y up, at a point and facing the camera. */

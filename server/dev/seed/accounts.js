@@ -39,6 +39,10 @@ const PROFILES = {
   aisha: { displayName: "Aisha Rahman" },
 };
 
+const buildEmail = (name) => `${name}@example.com`;
+
+const SEED_EMAILS = Object.keys(PROFILES).map(buildEmail);
+
 /**
  * Creates the accounts, all with TEST_PASSWORD.
  * @returns {Promise<Record<string, object>>} The Profile rows, by the local part of their address.
@@ -49,7 +53,7 @@ async function seedAccounts(context) {
   const accounts = {};
   for (const [name, attributes] of Object.entries(PROFILES)) {
     accounts[name] = await context.models.Profile.create({
-      email: `${name}@example.com`,
+      email: buildEmail(name),
       emailConfirmedAt: now,
       passwordHash,
       createdAt: now,
@@ -59,4 +63,4 @@ async function seedAccounts(context) {
   return accounts;
 }
 
-module.exports = { TEST_LOGINS, TEST_PASSWORD, seedAccounts };
+module.exports = { SEED_EMAILS, TEST_LOGINS, TEST_PASSWORD, seedAccounts };

@@ -9,10 +9,11 @@ const TYPE_SEQUENCE = [
   ...["team_office", "desk_sublet", "coworking", "private_office", "other"],
 ];
 const PROVIDER_NAMES = ["priya", "marcus", "elena", "tom", "grace"];
+// By index in the status cycle. These indexes give each pending listing a different type.
 const UNVERIFIED_STATUSES = {
-  12: "pending",
+  14: "pending",
   20: "archived",
-  29: "pending",
+  26: "pending",
   37: "rejected",
   44: "draft",
 };
@@ -74,10 +75,13 @@ function generateListings() {
   return cities.map((city, index) => {
     const type = TYPE_SEQUENCE[index % TYPE_SEQUENCE.length];
     const indexInCity = index - cities.indexOf(city);
+    const status = UNVERIFIED_STATUSES[index % STATUS_CYCLE_LENGTH] ?? "verified";
+    // A pending listing has waited in the queue for hours, not for days.
+    const ageStepHours = status === "pending" ? 0.5 : 11;
     return {
       providerName: random.pickItem(PROVIDER_NAMES),
-      status: UNVERIFIED_STATUSES[index % STATUS_CYCLE_LENGTH] ?? "verified",
-      ageHours: 6 + indexInCity * 11 + random.nextNumber(0, 4),
+      status,
+      ageHours: 6 + indexInCity * ageStepHours + random.nextNumber(0, 4),
       availableInDays: random.pickItem([0, 0, 0, 14, 30, 45]),
       input: generateInput(random, city, type, titleIndexes[type]++),
     };

@@ -1,3 +1,5 @@
+const savedSearchAlertsJob = require("../../services/cron/savedSearchAlertsJob");
+const unreadReminderJob = require("../../services/cron/unreadReminderJob");
 const { updateListing } = require("../../services/listings/listingEditing");
 const { archiveListing } = require("../../services/listings/listingLifecycle");
 const { addFavourite, setFavouriteNote } = require("../../services/saved/favourites");
@@ -36,6 +38,13 @@ async function withdrawSavedListings(context, { daniel }, { featured }) {
   });
 }
 
+// The jobs run first. Otherwise their mail about the seed would fill the terminal after the start.
+async function discardSeedMail(context) {
+  await unreadReminderJob.run(context);
+  await savedSearchAlertsJob.run(context);
+  await context.models.QueuedMail.truncate();
+}
+
 /**
  * Fills an empty database with accounts, listings, viewings and chats.
  * @param {import("../../context").Context} context
@@ -49,7 +58,7 @@ async function seedDatabase(context, { photoDirectory } = {}) {
   await seedConversations(context, accounts, listingIds);
   await seedSavedItems(context, accounts, listingIds);
   await withdrawSavedListings(context, accounts, listingIds);
-  await context.models.QueuedMail.truncate();
+  await discardSeedMail(context);
 }
 
 module.exports = { seedDatabase };
