@@ -38,6 +38,7 @@ module.exports = {
         first_verified_at timestamptz
       );
       CREATE INDEX listings_provider ON listings (provider_id, created_at, id);
+      CREATE INDEX listings_provider_status ON listings (provider_id, status, created_at, id);
       CREATE UNIQUE INDEX listings_external_id ON listings (provider_id, external_id)
         WHERE external_id IS NOT NULL;
 

@@ -53,6 +53,13 @@ test("filters by status", async () => {
   expect(await fetchTitles({ status: "rejected" })).toEqual(["Rejected"]);
 });
 
+test("filters to the listings that have photos", async () => {
+  await createOwnListing({ title: "With a photo", status: "draft" });
+  await createOwnListing({ title: "Without", status: "draft", photos: [] });
+
+  expect(await fetchTitles({ hasPhotos: true })).toEqual(["With a photo"]);
+});
+
 test.each(["CAFE", "bond stu", "u-4b", "100%", "owner's", "$1"])("searches for %s", async (q) => {
   const title = "Owner's café studio, 100% ready for $1";
   await createOwnListing({ title, address: "7 Bond St", externalId: "U-4B" });

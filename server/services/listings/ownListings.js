@@ -6,8 +6,17 @@ const { buildListingIncludes } = require("./listingRecords");
 /**
  * @typedef {import("../../context").Context} Context
  * @typedef {import("../../context").Viewer} Viewer
- * @typedef {{q?: string, status?: string}} OwnListingFilter
+ * @typedef {{q?: string, status?: string, hasPhotos?: boolean}} OwnListingFilter
  */
+
+const NEWEST_FIRST_ORDER = [
+  ["createdAt", "DESC"],
+  ["id", "DESC"],
+];
+
+const HAS_PHOTOS_SQL = `EXISTS (
+  SELECT FROM listing_photos WHERE listing_id = "Listing".id AND position IS NOT NULL
+)`;
 
 const SEARCHED_TEXT_SQL =
   "concat_ws(' ', title, address, district, city, postal_code, external_id)";
@@ -20,13 +29,12 @@ function buildWordCondition(sequelize, word) {
   );
 }
 
-function buildFilterCondition({ sequelize }, viewer, { q = "", status }) {
+function buildFilterCondition({ sequelize }, viewer, { q = "", status, hasPhotos }) {
   const words = q.split(/\s+/).filter(Boolean);
-  return {
-    providerId: viewer.id,
-    ...(status && { status }),
-    [Op.and]: words.map((word) => buildWordCondition(sequelize, word)),
-  };
+  const conditions = words.map((word) => buildWordCondition(sequelize, word));
+  if (status) conditions.push({ status });
+  if (hasPhotos) conditions.push(sequelize.literal(HAS_PHOTOS_SQL));
+  return { providerId: viewer.id, [Op.and]: conditions };
 }
 
 async function countByListing(model, listingIds) {
@@ -91,13 +99,10 @@ function selectOwnListings(context, viewer, filter) {
   return context.models.Listing.findAll({
     attributes: ["id", "status"],
     where: buildFilterCondition(context, viewer, filter),
-    order: [
-      ["createdAt", "DESC"],
-      ["id", "DESC"],
-    ],
+    order: NEWEST_FIRST_ORDER,
     limit: schemas.ListingBatchIds.maxItems,
     raw: true,
   });
 }
 
-module.exports = { listOwnListings, countOwnListings, selectOwnListings };
+module.exports = { NEWEST_FIRST_ORDER, listOwnListings, countOwnListings, selectOwnListings };
