@@ -4,6 +4,7 @@ const photoCleanupJob = require("../../services/cron/photoCleanupJob");
 const { storePhoto } = require("../../services/photos/photoFiles");
 const { createImage, createListing } = require("../../test/factories/listings");
 const { createMember } = require("../../test/factories/profiles");
+const { uploadPhoto } = require("../../test/photoUpload");
 const { useTestServer } = require("../../test/testServer");
 
 const server = useTestServer();
@@ -87,11 +88,8 @@ test.each([
   [29, 2],
   [31, 0],
 ])("after %i days, a detached upload has %i files", async (dayCount, expectedFileCount) => {
-  const { id } = await createOwnListing("draft", []);
-  await server
-    .requestAs(provider)
-    .post(`/listings/${id}/photos?detached=true`)
-    .attach("photo", await createImage().jpeg().toBuffer(), "photo.jpg");
+  const listing = await createOwnListing("draft", []);
+  await uploadPhoto(server.requestAs(provider), listing, { detached: true });
   const photo = await server.context.models.ListingPhoto.findOne();
 
   await runJobAfter(dayCount * DAY_MS);
