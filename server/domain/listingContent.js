@@ -1,5 +1,6 @@
 const { isDeepStrictEqual } = require("node:util");
 const { schemas } = require("../config/contract");
+const { normalizeText } = require("./listingText");
 
 /** The fields that a provider edits, and the two that derive from them: city and timeZone. */
 const EMPTY_CONTENT = {
@@ -39,7 +40,7 @@ function pickContent(listing) {
 
 function normalizeValue(name, value) {
   if (value === null) return EMPTY_CONTENT[name];
-  if (typeof value === "string") return value.replaceAll("\r\n", "\n").trim() || null;
+  if (typeof value === "string") return normalizeText(name, value);
   if (TWO_DECIMAL_FIELDS.includes(name)) return Number(value.toFixed(2));
   if (name === "amenities") return schemas.Amenity.enum.filter((item) => value.includes(item));
   return value;

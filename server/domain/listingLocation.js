@@ -1,10 +1,13 @@
 const geoTz = require("geo-tz");
 const { DateTime } = require("luxon");
+const { schemas } = require("../config/contract");
+const { calculateDistanceKm } = require("./geo");
 
 // The default cache keeps every polygon that a lookup has read, which can reach 900 MB.
 geoTz.setCache({ store: { get: () => undefined, set: () => {} } });
 
 const LOCATION_FIELDS = ["postalCode", "district", "lat", "lng"];
+const PIN_WARNING_DISTANCE_KM = schemas.ListingInput.properties.lat["x-warning-distance-km"];
 
 /** @typedef {{postalCode: string, city: string, placeName: string, lat: number, lng: number}} Place */
 
@@ -16,6 +19,10 @@ function findPinErrors({ lat = null, lng = null }) {
   if (lat === null && lng !== null) return { lat: "required" };
   if (lng === null && lat !== null) return { lng: "required" };
   return {};
+}
+
+function isDistantPin(pin, place) {
+  return calculateDistanceKm(place, pin) > PIN_WARNING_DISTANCE_KM;
 }
 
 function derivePin(current, input, place) {
@@ -57,4 +64,4 @@ function getLocalDate(instant, timeZone) {
   return DateTime.fromJSDate(instant, { zone: timeZone }).toISODate();
 }
 
-module.exports = { changesLocation, findPinErrors, deriveLocation, getLocalDate };
+module.exports = { changesLocation, findPinErrors, isDistantPin, deriveLocation, getLocalDate };

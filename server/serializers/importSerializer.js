@@ -1,4 +1,5 @@
 const { isDate } = require("node:util/types");
+const { findSubmitErrors } = require("../domain/listingValidation");
 const { findColumnName, getFieldName } = require("../domain/spreadsheet/columns");
 
 const MAX_QUOTED_LENGTH = 60;
@@ -25,12 +26,21 @@ function serializeRowError({ field, code }, { rowNumber, cells }, headers) {
   return { field, column, value, code, message: `Row ${rowNumber}${location}: ${code}` };
 }
 
+function serializeRowListing({ listing, content, plan }) {
+  return {
+    id: listing?.id ?? null,
+    ...content,
+    submitErrors: findSubmitErrors(content, listing?.photos.length ?? 0),
+    hasDistantPin: plan.hasDistantPin,
+  };
+}
+
 function serializeRow(row, headers) {
   const isUpdate = row.action === "update";
   return {
     rowNumber: row.rowNumber,
     action: row.action,
-    listing: { id: row.listing?.id ?? null, ...row.content },
+    listing: serializeRowListing(row),
     changedFields: isUpdate ? Object.keys(row.plan.changes) : [],
     leavesBrowse: isUpdate && row.plan.leavesBrowse,
     errors: row.errors.map((error) => serializeRowError(error, row, headers)),

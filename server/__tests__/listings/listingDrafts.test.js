@@ -42,6 +42,30 @@ describe("creating a draft", () => {
     expect(response.body).toMatchObject({ title: "Corner loft", description: null });
   });
 
+  test.each(["title", "address", "district", "externalId"])(
+    "stores the %s on one line",
+    async (fieldName) => {
+      const response = await postListing({ [fieldName]: "North\r\nwing,\tfloor\u20284" });
+
+      expect(response.body[fieldName]).toBe("North wing, floor 4");
+    },
+  );
+
+  test("keeps the line breaks of a description", async () => {
+    const response = await postListing({ description: "Ten desks.\r\n\r\nOne lounge." });
+
+    expect(response.body.description).toBe("Ten desks.\n\nOne lounge.");
+  });
+
+  test.each(["title", "description"])(
+    "removes control characters and direction marks from the %s",
+    async (fieldName) => {
+      const response = await postListing({ [fieldName]: "\u0007Corner\u001B lo\u202Eft" });
+
+      expect(response.body[fieldName]).toBe("Corner loft");
+    },
+  );
+
   test("rounds a price to cents", async () => {
     const response = await postListing({ price: 2400.499 });
 

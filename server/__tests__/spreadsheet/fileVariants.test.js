@@ -68,6 +68,7 @@ describe.each([
     ["postal code", 2110],
     ["postal code", 21101301],
     ["title", "  Sunny office for four "],
+    ["address", "100\nFranklin St"],
   ])("reads %s written as %j", async (header, cell) => {
     expect(await previewRows(buildUnitRow({ [header]: cell }))).toMatchObject([EXPECTED_ROW]);
   });

@@ -53,6 +53,16 @@ test("without listings, the export is the template's header", async () => {
   );
 });
 
+test("exports the type and the amenities as the app labels them", async () => {
+  const provider = await createMember(server.context);
+  const content = { type: "coworking", amenities: ["wifi", "access_24_7"] };
+  await createListing(server.context, { providerId: provider.id, ...content });
+
+  expect(await exportRows(provider)).toMatchObject([
+    { type: "Co-working", amenities: "Wi-Fi, 24/7 access" },
+  ]);
+});
+
 test("exports square feet for a provider who uses them", async () => {
   const provider = await createMember(server.context, { units: "imperial" });
   await createListing(server.context, { providerId: provider.id, sizeSqm: 111.48 });

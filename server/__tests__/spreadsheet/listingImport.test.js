@@ -40,6 +40,29 @@ test("imports a new row as a draft", async () => {
   ]);
 });
 
+test("imported listings keep the order of the file", async () => {
+  const units = ["9", "10", "2A", "2B", "1"];
+
+  await importRows(units.map((unit) => ({ unit, rent: 900 })));
+
+  expect((await listOwnListings()).map((listing) => listing.externalId)).toEqual(units);
+});
+
+test("the preview names what a new listing lacks for review", async () => {
+  const [row] = await importRows([buildUnitRow({ description: undefined })], { dryRun: true });
+
+  expect(row.listing.submitErrors).toEqual({ description: "required", photos: "required" });
+});
+
+test.each([
+  [-71.05, false],
+  [71.05, true],
+])("for a Boston row at longitude %d, hasDistantPin is %s", async (longitude, hasDistantPin) => {
+  const rows = await importRows([buildUnitRow({ latitude: 42.36, longitude })], { dryRun: true });
+
+  expect(rows).toMatchObject([{ action: "create", listing: { hasDistantPin } }]);
+});
+
 test("a preview stores nothing", async () => {
   await importRows([buildUnitRow()], { dryRun: true });
 
@@ -57,6 +80,16 @@ test.each([
   ["without", undefined],
 ])("importing a file %s external ids twice changes nothing", async (description, externalId) => {
   const rows = [buildUnitRow({ "external id": externalId })];
+  await importRows(rows);
+
+  expect(await importRows(rows)).toMatchObject([{ action: "unchanged" }]);
+});
+
+test.each([
+  ["an external id", { "external id": "Suite\n4A" }],
+  ["a title", { "external id": undefined, title: "Sunny\noffice" }],
+])("a line break in %s does not duplicate its listing", async (description, overrides) => {
+  const rows = [buildUnitRow(overrides)];
   await importRows(rows);
 
   expect(await importRows(rows)).toMatchObject([{ action: "unchanged" }]);

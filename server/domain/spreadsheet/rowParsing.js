@@ -1,3 +1,4 @@
+const { normalizeText } = require("../listingText");
 const { isStorableText } = require("../text");
 const { CellError } = require("./CellError");
 const { findColumnName, getFieldName } = require("./columns");
@@ -76,7 +77,9 @@ function parseCell(columnName, cell, conventions) {
   const isEmpty = cell === "" || (parseValue && NO_VALUE_PATTERN.test(cell));
   // Clearing the period would turn a daily price into a monthly one.
   if (isEmpty) return columnName === "pricePeriod" ? {} : { [getFieldName(columnName)]: null };
-  const value = (parseValue ?? parseText)(cell, conventions);
+  // Rows are matched to listings by their text, so it takes its stored form here.
+  if (!parseValue) return { [columnName]: normalizeText(columnName, parseText(cell)) };
+  const value = parseValue(cell, conventions);
   return columnName === "price" ? value : { [getFieldName(columnName)]: value };
 }
 

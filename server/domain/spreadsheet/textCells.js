@@ -1,5 +1,6 @@
 const { isDate } = require("node:util/types");
 const { schemas } = require("../../config/contract");
+const { AMENITY_LABELS, TYPE_LABELS } = require("../listingLabels");
 const { CellError } = require("./CellError");
 const { normalizeLabel } = require("./columns");
 
@@ -14,45 +15,58 @@ function escapeFormula(text) {
 function parseText(cell) {
   // A spreadsheet program turns a unit code like 3-1 into a date, and the original is lost.
   if (isDate(cell)) throw new CellError("unexpected_date");
-  const text = String(cell).replace(/\r\n?/g, "\n");
+  const text = String(cell);
   return FORMULA_PATTERN.test(text) ? text.replace(/^'/, "") : text;
 }
 
-/** Creates a parser for `values`, which also accepts the labels in `synonyms`. */
-function createChoiceParser(values, synonyms) {
-  const entries = [...values.map((value) => [value, value]), ...Object.entries(synonyms)];
-  const choices = new Map(entries.map(([label, value]) => [normalizeLabel(label), value]));
-  return (cell) => {
-    const choice = choices.get(normalizeLabel(cell));
-    if (choice === undefined) throw new CellError("unknown_choice");
-    return choice;
+/**
+ * Creates a parser that accepts each of `values` by its own name, its label or a synonym.
+ * @param {Array<string | boolean>} values
+ * @param {{labels?: Record<string, string>, synonyms: Record<string, string[]>}} spellings
+ */
+function createChoiceParser(values, { labels = {}, synonyms }) {
+  const valuesBySpelling = new Map();
+  for (const value of values) {
+    for (const spelling of [value, labels[value] ?? value, ...(synonyms[value] ?? [])]) {
+      valuesBySpelling.set(normalizeLabel(spelling), value);
+    }
+  }
+  return function parseChoice(cell) {
+    const value = valuesBySpelling.get(normalizeLabel(cell));
+    if (value === undefined) throw new CellError("unknown_choice");
+    return value;
   };
 }
 
 const parseType = createChoiceParser(schemas.ListingType.enum, {
-  "large team office": "team_office",
-  "single desk": "desk",
-  "dedicated desk": "desk",
-  "co-working membership": "coworking",
+  labels: TYPE_LABELS,
+  synonyms: {
+    team_office: ["large team office"],
+    desk: ["single desk", "dedicated desk"],
+    coworking: ["co-working membership"],
+  },
 });
 
 const parsePeriod = createChoiceParser(schemas.PricePeriod.enum, {
-  ...{ hourly: "hour", hr: "hour", "per hour": "hour" },
-  ...{ daily: "day", "per day": "day" },
-  ...{ monthly: "month", mo: "month", "per month": "month" },
+  synonyms: {
+    hour: ["hourly", "hr", "per hour"],
+    day: ["daily", "per day"],
+    month: ["monthly", "mo", "per month"],
+  },
 });
 
 const parseFurnished = createChoiceParser([true, false], {
-  ...{ yes: true, y: true, 1: true, furnished: true },
-  ...{ no: false, n: false, 0: false, unfurnished: false },
+  synonyms: { true: ["yes", "y", "1", "furnished"], false: ["no", "n", "0", "unfurnished"] },
 });
 
 const parseAmenity = createChoiceParser(schemas.Amenity.enum, {
-  "24/7": "access_24_7",
-  "24/7 access": "access_24_7",
-  "A/C": "air_conditioning",
-  internet: "wifi",
-  pets: "pet_friendly",
+  labels: AMENITY_LABELS,
+  synonyms: {
+    access_24_7: ["24/7"],
+    air_conditioning: ["A/C"],
+    wifi: ["internet"],
+    pet_friendly: ["pets"],
+  },
 });
 
 function parseAmenities(cell) {

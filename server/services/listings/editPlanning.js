@@ -10,6 +10,7 @@ const {
   deriveLocation,
   findPinErrors,
   getLocalDate,
+  isDistantPin,
 } = require("../../domain/listingLocation");
 const { isSubmitted } = require("../../domain/listingStatus");
 const { findInputErrors, findSubmitErrors } = require("../../domain/listingValidation");
@@ -21,6 +22,7 @@ const { resolvePostalCode } = require("../places/postalCodes");
  * @property {object[] | null} photos The new photos in order, or null if they stay the same.
  * @property {Record<string, string>} fieldErrors Empty when the edit is valid.
  * @property {boolean} hasChanges
+ * @property {boolean} hasDistantPin Whether the edit puts the pin far from the postal code.
  * @property {boolean} leavesBrowse Whether the edit returns a verified listing to pending.
  */
 
@@ -37,10 +39,8 @@ async function planLocation(context, current, input, transaction) {
     return { fieldErrors: { ...pinErrors, postalCode: "unknown_postal_code" } };
   }
   const previousPlace = await resolvePlace(current.postalCode);
-  return {
-    fields: deriveLocation(current, input, { place, previousPlace }),
-    fieldErrors: pinErrors,
-  };
+  const fields = deriveLocation(current, input, { place, previousPlace });
+  return { fields, fieldErrors: pinErrors, hasDistantPin: place && isDistantPin(fields, place) };
 }
 
 async function planPhotos({ models }, { providerId, listing, photoIds }, transaction) {
@@ -109,6 +109,7 @@ async function planListingEdit(context, { providerId, listing = NEW_DRAFT, input
     photos,
     fieldErrors: { ...submitErrors, ...photoErrors, ...location.fieldErrors, ...inputErrors },
     hasChanges: photos !== null || Object.keys(changes).length > 0,
+    hasDistantPin: Boolean(location.hasDistantPin),
     leavesBrowse:
       listing.status === "verified" && (photos !== null || needsReview(current, changes)),
   };

@@ -25,8 +25,9 @@ async function createDraftOnce(context, viewer, { operation, key }, planDraft) {
     await lockProvider(context, viewer, transaction);
     const plan = await planDraft(transaction);
     await consumeRateLimit(context, LISTING_CREATION_LIMIT, viewer.id, { transaction });
-    const draft = await insertDraft(context, viewer.id, plan, transaction);
-    return draft.id;
+    const draft = { providerId: viewer.id, plan, createdAt: context.clock.now() };
+    const listing = await insertDraft(context, draft, transaction);
+    return listing.id;
   });
   return getOwnListing(context, viewer, listingId);
 }

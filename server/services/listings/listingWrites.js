@@ -50,21 +50,22 @@ async function replacePhotos({ models, clock }, listing, photos, transaction) {
 
 /**
  * @param {Context} context
- * @param {string} providerId
- * @param {EditPlan} plan A plan made without a listing.
+ * @param {object} draft
+ * @param {string} draft.providerId
+ * @param {EditPlan} draft.plan A plan made without a listing.
+ * @param {Date} draft.createdAt
  * @param {Transaction} transaction
  * @returns {Promise<Listing>}
  * @throws {ValidationError}
  */
-async function insertDraft(context, providerId, plan, transaction) {
+async function insertDraft(context, { providerId, plan, createdAt }, transaction) {
   assertValidPlan(plan);
-  const now = context.clock.now();
   const listing = context.models.Listing.build({
     ...EMPTY_CONTENT,
     ...plan.changes,
     providerId,
-    createdAt: now,
-    updatedAt: now,
+    createdAt,
+    updatedAt: createdAt,
   });
   listing.photos = [];
   await saveListing(listing, transaction);

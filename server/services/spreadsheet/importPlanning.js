@@ -67,7 +67,8 @@ async function planRow(context, { providerId, matcher, row }, transaction) {
 
   const match = matcher.matchByContent(pickStatedFields(input, content));
   if (match.error) return rejectRow([match.error]);
-  return { ...plannedRow, listing: match.listing, action: match.listing ? "unchanged" : "create" };
+  if (!match.listing) return { ...plannedRow, action: "create" };
+  return { ...plannedRow, ...match, content: pickContent(match.listing), action: "unchanged" };
 }
 
 /**

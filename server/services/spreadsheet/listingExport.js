@@ -1,7 +1,9 @@
 const { stringify } = require("csv-stringify/sync");
+const { AMENITY_LABELS, TYPE_LABELS } = require("../../domain/listingLabels");
 const { COLUMNS } = require("../../domain/spreadsheet/columns");
 const { SQM_PER_SQFT } = require("../../domain/spreadsheet/numberCells");
 const { escapeFormula } = require("../../domain/spreadsheet/textCells");
+const { NEWEST_FIRST_ORDER } = require("../listings/ownListings");
 
 const OMITTED_COLUMNS_BY_UNITS = {
   metric: ["sizeSqft", "sizeWithUnit"],
@@ -17,9 +19,11 @@ function convertToSqft(sizeSqm) {
 
 function formatCell(listing, columnName) {
   if (columnName === "sizeSqft") return listing.sizeSqm && convertToSqft(listing.sizeSqm);
-  if (columnName === "furnished") return listing.furnished ? "yes" : "no";
-  if (columnName === "amenities") return listing.amenities.join(", ").replaceAll("_", " ");
-  if (columnName === "type") return listing.type?.replaceAll("_", " ");
+  if (columnName === "furnished") return listing.furnished ? "Yes" : "No";
+  if (columnName === "amenities") {
+    return listing.amenities.map((amenity) => AMENITY_LABELS[amenity]).join(", ");
+  }
+  if (columnName === "type") return TYPE_LABELS[listing.type];
   const value = listing[columnName];
   return typeof value === "string" ? escapeFormula(value) : value;
 }
@@ -34,7 +38,7 @@ async function exportListings({ models }, viewer) {
   const listings = await models.Listing.findAll({
     attributes: { exclude: ["verifiedVersion"] },
     where: { providerId: viewer.id },
-    order: ["createdAt", "externalId", "id"],
+    order: NEWEST_FIRST_ORDER,
   });
   const columnNames = Object.keys(COLUMNS).filter(
     (name) => !OMITTED_COLUMNS_BY_UNITS[units].includes(name),

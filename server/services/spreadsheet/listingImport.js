@@ -1,4 +1,5 @@
 const { parseRows } = require("../../domain/spreadsheet/rowParsing");
+const { addMilliseconds } = require("../../domain/time");
 const {
   LISTING_CREATION_LIMIT,
   applyListingEdit,
@@ -17,12 +18,16 @@ async function getMarket({ config, models }) {
 async function storeRows(context, viewer, rows, transaction) {
   const cost = rows.filter((row) => row.action === "create").length;
   await consumeRateLimit(context, LISTING_CREATION_LIMIT, viewer.id, { cost, transaction });
-  for (const row of rows) {
+  const now = context.clock.now();
+  for (const [index, row] of rows.entries()) {
     if (row.action === "update") {
       await applyListingEdit(context, row.listing, row.plan, transaction);
     }
     if (row.action === "create") {
-      row.listing = await insertDraft(context, viewer.id, row.plan, transaction);
+      // Listings are sorted newest first, so descending times keep the order of the file.
+      const createdAt = addMilliseconds(now, -index);
+      const draft = { providerId: viewer.id, plan: row.plan, createdAt };
+      row.listing = await insertDraft(context, draft, transaction);
     }
   }
 }

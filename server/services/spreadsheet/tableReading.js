@@ -12,8 +12,8 @@ const RESOURCE_ERROR_CODES = ["ERR_WORKER_OUT_OF_MEMORY", "ABORT_ERR"];
 
 const limitConcurrency = pLimit(2);
 
-// A small workbook with one far-away cell expands to billions of empty ones. A worker bounds the
-// memory and the time of such a file, and keeps parsing off the event loop.
+// A small workbook with a value in its last cell expands to billions of empty cells. A worker bounds
+// the memory and the time that such a file takes, and keeps parsing off the event loop.
 async function runTableWorker(filePath) {
   const worker = new Worker(require.resolve("./tableWorker"), {
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
