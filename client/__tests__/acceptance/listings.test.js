@@ -9,6 +9,8 @@ const backend = setUpBackend();
 
 const DESCRIPTION = "A lockable office with a window, next to the shared kitchen.";
 
+const SPREADSHEET_PATH = require.resolve("../../../e2e/fixtures/building.csv");
+
 const pickPhotos = async () => [buildLocalFile()];
 
 async function openMyListings() {
@@ -75,24 +77,29 @@ test("check 4: a price edit returns a verified listing to pending, out of Browse
   expect(await screen.findByText("No spaces listed yet")).toBeOnTheScreen();
 });
 
-test("60 drafts get the same photo and are submitted in six taps beside the picker", async () => {
-  const provider = await backend.signUp();
-  const unit = { type: "private_office", description: DESCRIPTION, address: "24 W 21st St" };
-  const terms = { postalCode: "10010", price: 2400, sizeSqm: 18, capacity: 3 };
-  for (let unitNumber = 1; unitNumber <= 60; unitNumber += 1) {
-    await provider.api.post("/listings", { ...unit, ...terms, title: `Office ${unitNumber}` });
-  }
-  await launchApp(backend, { user: provider, pickPhotos });
-  await openMyListings();
+test("a new provider takes 60 units from a spreadsheet to review in 14 taps", async () => {
+  const spreadsheet = buildLocalFile({ uri: `file://${SPREADSHEET_PATH}`, mimeType: "text/csv" });
+  const photos = [buildLocalFile(), buildLocalFile(), buildLocalFile()];
+  // The system pickers take one tap for the spreadsheet, one for each photo and one for Add.
+  const pickerTapCount = 1 + photos.length + 1;
+  const pressSpy = jest.spyOn(fireEventAsync, "press");
+  await launchApp(backend, {
+    user: await backend.signUp(),
+    pickDocument: async () => spreadsheet,
+    pickPhotos: async () => photos,
+  });
 
-  await pressButton("Select");
-  await pressButton("Select all");
+  await openMyListings();
+  await pressButton("Import from a spreadsheet");
+  await pressButton("Choose file");
+  await pressButton("Import 60 listings");
   await screen.findByText("60 selected");
   await pressButton("Photos");
   await pressButton("Choose from library");
-  await screen.findByRole("button", { name: "Photo 1, cover" });
+  await screen.findByRole("button", { name: "Photo 3" });
   await pressButton("Apply to 60 listings");
   await pressButton("Submit 60");
 
   expect(await screen.findByText("Pending 60")).toBeOnTheScreen();
+  expect(pressSpy.mock.calls.length + pickerTapCount).toBe(14);
 });

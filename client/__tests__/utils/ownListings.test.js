@@ -1,4 +1,4 @@
-import { describeMissingFields } from "../../src/utils/ownListings";
+import { describeMissingFields, listMissingFields } from "../../src/utils/ownListings";
 
 test.each([
   ["Needs photos", { photos: "required" }],
@@ -9,5 +9,11 @@ test.each([
     { type: "required", title: "required", price: "required", photos: "required" },
   ],
 ])("describes missing fields as %s", (expectedText, submitErrors) => {
-  expect(describeMissingFields({ submitErrors })).toBe(expectedText);
+  expect(describeMissingFields(submitErrors)).toBe(expectedText);
+});
+
+test("lists once each field that any of several listings lacks", () => {
+  const submitErrorsByListing = [{ photos: "required" }, { price: "required", photos: "required" }];
+
+  expect(listMissingFields(submitErrorsByListing)).toBe("price and photos");
 });

@@ -36,7 +36,7 @@ export function useEditedListing(initialListing) {
   const confirm = useConfirm();
   const formatters = useFormatters();
   const invalidateListings = useInvalidateListings();
-  const deletion = useDeleteListing();
+  const deleteMutation = useDeleteListing();
   const [creationKey] = useState(() => randomUUID());
   const [listing, setListing] = useState(initialListing);
   const [savedValues, setSavedValues] = useState(() => toFormValues(initialListing, formatters));
@@ -47,6 +47,7 @@ export function useEditedListing(initialListing) {
     if (listing) return listing;
     const draft = await createListing({ type, title }, creationKey);
     setListing(draft);
+    invalidateListings();
     return draft;
   }
 
@@ -65,7 +66,7 @@ export function useEditedListing(initialListing) {
 
   /** Deletes a draft that exists only because a photo was uploaded. */
   function discardUnsavedDraft() {
-    if (listing && !wasEverSaved) deletion.mutate(listing.id);
+    if (listing && !wasEverSaved) deleteMutation.mutate(listing.id);
   }
 
   const saveMutation = useMutation({ mutationFn: saveValues, onSettled: invalidateListings });

@@ -1,33 +1,12 @@
-import { useQuery } from "@tanstack/react-query";
-import { useEffect, useId, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useAccountStorage } from "../context/AuthContext";
-import { fetchListing } from "../services/api/listingDetailApi";
 
 /** @typedef {{changes: object, stepHistory: string[]}} EditorBackup */
 
-const getStorageKey = (listingId) => `listingEditor:${listingId ?? "new"}`;
+export const getBackupKey = (listingId) => `listingEditor:${listingId ?? "new"}`;
 
 // A failed backup must not interrupt editing, since the values are still in the form.
 const ignoreStorageError = () => {};
-
-/**
- * Loads what one editor starts from: the listing as the server has it now (null for a new one),
- * and the unsaved input of an editor that was open when the app closed.
- */
-export function useEditorStart(listingId) {
-  const storage = useAccountStorage();
-  const editorId = useId();
-  return useQuery({
-    queryKey: ["listingEditor", editorId, listingId],
-    queryFn: async () => ({
-      listing: listingId ? await fetchListing(listingId) : null,
-      backup: await storage.readItem(getStorageKey(listingId)),
-    }),
-    networkMode: listingId ? "online" : "always",
-    staleTime: "static",
-    gcTime: 0,
-  });
-}
 
 /**
  * Keeps `backup` in the account's storage. Returns the function that deletes it.
@@ -37,7 +16,7 @@ export function useEditorStart(listingId) {
  */
 export function useEditorBackup(listingId, backup) {
   const storage = useAccountStorage();
-  const storageKey = getStorageKey(listingId);
+  const storageKey = getBackupKey(listingId);
   const storageKeyRef = useRef(storageKey);
   const backupJson = JSON.stringify(backup);
 

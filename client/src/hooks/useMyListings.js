@@ -18,7 +18,7 @@ import {
   submitListing,
   submitListingBatch,
 } from "../services/api/myListingsApi";
-import { CURSOR_PAGINATION } from "../utils/pagination";
+import { CURSOR_PAGINATION, flattenPages } from "../utils/pagination";
 
 /** Every resource that shows a listing's content or status. */
 const LISTING_RESOURCES = [
@@ -40,6 +40,11 @@ export function useMyListings(filter) {
     // Moderators and seekers change what this list shows.
     staleTime: 0,
   });
+}
+
+export function useHasListingPhotos() {
+  const { data } = useMyListings({ hasPhotos: true });
+  return flattenPages(data).length > 0;
 }
 
 /** The number of the user's listings in each status, optionally among the matches of `q`. */

@@ -10,9 +10,9 @@ export function useOwnListingActions() {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const submission = useSubmitListing();
-  const duplication = useDuplicateListing();
-  const deletion = useDeleteListing();
+  const submitMutation = useSubmitListing();
+  const duplicateMutation = useDuplicateListing();
+  const deleteMutation = useDeleteListing();
   const onError = (error) => showSnackbar(getErrorMessage(error));
 
   function openEditor({ id }) {
@@ -30,7 +30,7 @@ export function useOwnListingActions() {
       return;
     }
     const onSuccess = () => showSnackbar("Submitted for review");
-    submission.mutate(listing.id, { onSuccess, onError });
+    submitMutation.mutate(listing.id, { onSuccess, onError });
   }
 
   function duplicateListing({ id }) {
@@ -38,7 +38,7 @@ export function useOwnListingActions() {
       showSnackbar("Copied to a new draft");
       openEditor(draft);
     }
-    duplication.mutate(id, { onSuccess, onError });
+    duplicateMutation.mutate(id, { onSuccess, onError });
   }
 
   async function deleteDraft(listing) {
@@ -49,7 +49,7 @@ export function useOwnListingActions() {
       destructive: true,
     });
     if (!isConfirmed) return;
-    deletion.mutate(listing.id, { onSuccess: () => showSnackbar("Draft deleted"), onError });
+    deleteMutation.mutate(listing.id, { onSuccess: () => showSnackbar("Draft deleted"), onError });
   }
 
   return {
@@ -58,6 +58,6 @@ export function useOwnListingActions() {
     submitListing,
     duplicateListing,
     deleteDraft,
-    isSubmitting: ({ id }) => submission.isPending && submission.variables === id,
+    isSubmitting: ({ id }) => submitMutation.isPending && submitMutation.variables === id,
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useDevice } from "../context/DeviceContext";
+import { LIMITS } from "../services/api/constants";
 import { uploadDetachedPhoto } from "../services/api/myListingsApi";
 import { useIsOnline } from "./useIsOnline";
 
@@ -31,6 +32,7 @@ export function usePhotoUploads(initialPhotos, getListingId) {
   const [uploads, setUploads] = useState(() => initialPhotos.map(restoreUpload));
   const activeUpload = isOnline ? uploads.find(isUnfinished) : undefined;
   const activeKey = activeUpload?.key;
+  const remainingCount = LIMITS.ListingPhotoIds.maxItems - uploads.length;
 
   function updateUpload(key, fields) {
     setUploads((current) =>
@@ -66,6 +68,16 @@ export function usePhotoUploads(initialPhotos, getListingId) {
     setUploads((current) => [...current, ...addedUploads]);
   }
 
+  // Copies of a photo have their own ids and share one URL.
+  function filterAddablePhotos(storedPhotos) {
+    const addedUrls = uploads.map((upload) => upload.photo?.url);
+    return storedPhotos.filter(({ url }) => !addedUrls.includes(url)).slice(0, remainingCount);
+  }
+
+  function addStoredPhotos(storedPhotos) {
+    setUploads((current) => [...current, ...storedPhotos.map(restoreUpload)]);
+  }
+
   function moveUpload(key, targetIndex) {
     setUploads((current) => {
       const reordered = current.filter((upload) => upload.key !== key);
@@ -79,9 +91,12 @@ export function usePhotoUploads(initialPhotos, getListingId) {
     uploads,
     /** JSON for a form: the uploaded photos, and the local files of the others. */
     photos: uploads.map(serializeUpload),
+    remainingCount,
     unfinishedCount: uploads.filter(isUnfinished).length,
     hasFailedUpload: uploads.some((upload) => upload.error),
     addFiles,
+    addStoredPhotos,
+    filterAddablePhotos,
     moveUpload,
     retryUpload: (key) => updateUpload(key, { error: undefined, progress: 0 }),
     removeUpload: (key) => setUploads((current) => current.filter((upload) => upload.key !== key)),

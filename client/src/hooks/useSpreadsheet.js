@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useDevice } from "../context/DeviceContext";
+import { ApiError } from "../services/api/ApiError";
 import { LIMITS } from "../services/api/constants";
 import { exportListings, importListings } from "../services/api/spreadsheetApi";
 import { useInvalidateListings } from "./useMyListings";
@@ -14,6 +15,15 @@ const SPREADSHEET_MIME_TYPES = [
   "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 ];
 
+// Fails as the server would, without the upload.
+function assertWithinSizeLimit({ sizeBytes }) {
+  const { maxBytes } = LIMITS.ImportUpload;
+  if (sizeBytes > maxBytes) {
+    const message = `file has ${sizeBytes} bytes, and the maximum is ${maxBytes}`;
+    throw new ApiError({ status: 413, code: "payload_too_large", message });
+  }
+}
+
 /** Opens the document picker. The result is the file with its preview, or null if cancelled. */
 export function usePreviewImport() {
   const { pickDocument, createUploadPart } = useDevice();
@@ -21,9 +31,7 @@ export function usePreviewImport() {
     async mutationFn() {
       const file = await pickDocument({ mimeTypes: SPREADSHEET_MIME_TYPES });
       if (!file) return null;
-      if (file.sizeBytes > LIMITS.ImportUpload.maxBytes) {
-        throw Object.assign(new Error(`file has ${file.sizeBytes} bytes`), { code: "spreadsheet_too_large" });
-      }
+      assertWithinSizeLimit(file);
       return { file, ...(await importListings(await createUploadPart(file), { dryRun: true })) };
     },
   });
@@ -34,7 +42,8 @@ export function useImportListings() {
   const invalidateListings = useInvalidateListings();
   return useMutation({
     mutationFn: async (file) => importListings(await createUploadPart(file), { dryRun: false }),
-    onSuccess: () => invalidateListings(),
+    // The server may have stored the rows although the response was lost.
+    onSettled: invalidateListings,
   });
 }
 

@@ -7,7 +7,8 @@ export const LISTING_STATUSES = {
   archived: { label: "Archived", tone: "neutral" },
 };
 
-const REQUIRED_FIELD_LABELS = {
+/** How a sentence names each field of a listing, in the editor's order. */
+export const FIELD_LABELS = {
   type: "type",
   title: "title",
   description: "description",
@@ -15,7 +16,17 @@ const REQUIRED_FIELD_LABELS = {
   capacity: "capacity",
   address: "address",
   postalCode: "postal code",
+  lat: "latitude",
+  lng: "longitude",
+  district: "district",
+  externalId: "unit code",
   price: "price",
+  pricePeriod: "period",
+  deposit: "deposit",
+  minimumTermMonths: "minimum term",
+  availableFrom: "availability",
+  furnished: "furnishing",
+  amenities: "amenities",
   photos: "photos",
 };
 
@@ -33,16 +44,33 @@ export function isListingComplete({ submitErrors }) {
   return Object.keys(submitErrors).length === 0;
 }
 
-/** "Needs photos", "Needs price and photos" or "Needs title, size and 4 more". */
-export function describeMissingFields({ submitErrors }) {
-  const labels = Object.entries(REQUIRED_FIELD_LABELS)
+/** "4B · $2,400 / month", or only `text` for a listing without a unit code. */
+export function prefixUnitCode({ externalId }, text) {
+  return externalId ? `${externalId} · ${text}` : text;
+}
+
+/** "price", "price and photos" or "size, price and photos". */
+export function joinLabels(labels) {
+  const leadingText = labels.slice(0, -1).join(", ");
+  return leadingText ? `${leadingText} and ${labels.at(-1)}` : labels[0];
+}
+
+/**
+ * Names what any of several listings lacks: "price and photos" or "title, size and 4 more".
+ *
+ * @param {Record<string, string>[]} submitErrorsByListing
+ */
+export function listMissingFields(submitErrorsByListing) {
+  const submitErrors = Object.assign({}, ...submitErrorsByListing);
+  const labels = Object.entries(FIELD_LABELS)
     .filter(([name]) => name in submitErrors)
     .map(([name, label]) => (submitErrors[name] === "too_short" ? `a longer ${label}` : label));
+  if (labels.length <= NAMED_FIELD_LIMIT) return joinLabels(labels);
+
   const namedLabels = labels.slice(0, NAMED_FIELD_LIMIT - 1);
-  const parts =
-    labels.length > NAMED_FIELD_LIMIT
-      ? [...namedLabels, `${labels.length - namedLabels.length} more`]
-      : labels;
-  const leadingText = parts.slice(0, -1).join(", ");
-  return leadingText ? `Needs ${leadingText} and ${parts.at(-1)}` : `Needs ${parts[0]}`;
+  return joinLabels([...namedLabels, `${labels.length - namedLabels.length} more`]);
+}
+
+export function describeMissingFields(submitErrors) {
+  return `Needs ${listMissingFields([submitErrors])}`;
 }

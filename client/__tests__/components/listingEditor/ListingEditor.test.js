@@ -1,14 +1,19 @@
 import { cleanupAsync, screen, waitFor } from "@testing-library/react-native";
+import { ListingEditorScreen } from "../../../src/components/listingEditor/ListingEditorScreen";
+import { pressAndroidBack } from "../../../test/androidBack";
 import { NETWORK_FAILURE, buildErrorResponse } from "../../../test/apiStub";
+import { buildListing } from "../../../test/factories/listings";
 import { buildOwnListing } from "../../../test/factories/ownListings";
 import { buildProfile } from "../../../test/factories/profiles";
 import { confirmPicker } from "../../../test/fakeDeviceViews";
 import { pressButton } from "../../../test/interactions";
+import { describeOnPlatform } from "../../../test/platform";
 import {
   fillField,
   renderListingEditor,
   waitForSavedInput,
 } from "../../../test/renderListingEditor";
+import { renderScreen } from "../../../test/renderScreen";
 
 const DRAFT = buildOwnListing({ status: "draft" });
 
@@ -159,6 +164,19 @@ describe("unsaved input", () => {
     expect(screen.getByLabelText("Price")).toHaveDisplayValue("4,900");
   });
 
+  test("can be kept for later when the editor is closed offline", async () => {
+    await renderListingEditor({ device: { isOnline: false } });
+    await fillField("Title", "Sunny studio");
+
+    await pressButton("Close");
+    await pressButton(/^Finish later/);
+    await screen.findByText("Previous screen");
+    await cleanupAsync();
+    await renderListingEditor();
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sunny studio");
+  });
+
   test("is not shown to another account", async () => {
     await renderListingEditor();
     await fillField("Title", "Sunny studio");
@@ -193,6 +211,43 @@ describe("unsaved input", () => {
 
     await waitFor(() => expect(api["DELETE /listings/:id"]).toHaveBeenCalledTimes(1));
   });
+});
+
+describeOnPlatform("android", () => {
+  test("the back button returns to the previous step", async () => {
+    await renderListingEditor({ listing: DRAFT, section: "Price" });
+
+    await pressAndroidBack();
+
+    expect(screen.getByText("Review your listing")).toBeOnTheScreen();
+  });
+
+  test("the back button closes the editor from the first step", async () => {
+    await renderListingEditor();
+
+    await pressAndroidBack();
+
+    expect(screen.getByText("Previous screen")).toBeOnTheScreen();
+  });
+
+  test("the back button asks before it drops unsaved input", async () => {
+    await renderListingEditor();
+    await fillField("Title", "Sunny studio");
+
+    await pressAndroidBack();
+
+    expect(screen.getByText("Keep your changes?")).toBeOnTheScreen();
+  });
+});
+
+test("a link to another provider's listing opens no form", async () => {
+  const listing = buildListing();
+  await renderScreen(ListingEditorScreen, {
+    params: { listingId: listing.id },
+    api: { "GET /listings/:id": listing },
+  });
+
+  expect(await screen.findByText("This isn't your listing")).toBeOnTheScreen();
 });
 
 test.each([

@@ -151,3 +151,30 @@ test("a denied photo permission is explained, with a link to settings", async ()
 
   expect(device.openSettings).toHaveBeenCalledTimes(1);
 });
+
+describe("copying from another listing", () => {
+  async function copyPhotos({ photoIds, sourcePhotos }) {
+    const source = buildOwnListing({ id: "source", title: "Room 3C", photos: sourcePhotos });
+    const { api } = await renderPhotosStep({
+      photoIds,
+      api: { "GET /account/listings": { items: [source], nextCursor: null } },
+    });
+    await pressButton("Add photos");
+    await pressButton("Copy from a listing");
+    await pressButton(/Room 3C/);
+    await pressButton("Save draft");
+    return (await waitForSavedInput(api)).photoIds;
+  }
+
+  test("skips a copy of a photo that the listing has", async () => {
+    const sourcePhotos = [{ ...buildPhoto("a"), id: "copy-of-a" }, buildPhoto("b")];
+
+    expect(await copyPhotos({ photoIds: ["a"], sourcePhotos })).toEqual(["a", "b"]);
+  });
+
+  test("stops at 15 photos", async () => {
+    const sourcePhotos = [buildPhoto("a"), buildPhoto("b")];
+
+    expect(await copyPhotos({ photoIds: buildPhotoIds(14), sourcePhotos })).toHaveLength(15);
+  });
+});

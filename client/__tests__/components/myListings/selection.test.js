@@ -1,6 +1,8 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
+import { pressAndroidBack } from "../../../test/androidBack";
 import { buildOwnListing } from "../../../test/factories/ownListings";
 import { pressButton } from "../../../test/interactions";
+import { describeOnPlatform } from "../../../test/platform";
 import { renderMyListings } from "../../../test/renderMyListings";
 
 jest.useFakeTimers();
@@ -37,6 +39,20 @@ test("a press deselects a listing", async () => {
   expect(screen.getByText("2 selected")).toBeOnTheScreen();
 });
 
+test("the selectedIds param selects only those listings", async () => {
+  await renderMyListings(LISTINGS, { params: { selectedIds: ["draft"] } });
+
+  expect(await screen.findByRole("checkbox", { checked: true })).toHaveTextContent(/Room 3C/);
+});
+
+test("the status filter follows submitted listings to Pending", async () => {
+  await selectAllListings({ params: { status: "draft" } });
+
+  await pressButton("Submit 2");
+
+  expect(await screen.findByRole("radio", { name: /^Pending/ })).toBeChecked();
+});
+
 test("Submit applies to the listings that can be submitted", async () => {
   const { api } = await selectAllListings();
 
@@ -46,7 +62,7 @@ test("Submit applies to the listings that can be submitted", async () => {
   expect(getSentIds(api["POST /account/listings/submit"])).toEqual(["draft", "archived"]);
 });
 
-test("Submit reports the listings that were incomplete", async () => {
+test("Submit names what the incomplete listings lack", async () => {
   const failure = { listingId: "draft", code: "validation_failed", fields: { price: "required" } };
   await selectAllListings({
     api: { "POST /account/listings/submit": { succeededIds: ["archived"], failures: [failure] } },
@@ -54,7 +70,7 @@ test("Submit reports the listings that were incomplete", async () => {
 
   await pressButton("Submit 2");
 
-  expect(await screen.findByText(/1 still needs details or photos/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 listing still needs price/)).toBeOnTheScreen();
 });
 
 test("Archive applies to the listings that can be archived", async () => {
@@ -68,10 +84,12 @@ test("Archive applies to the listings that can be archived", async () => {
   expect(getSentIds(api["POST /account/listings/archive"])).toEqual(["draft", "verified"]);
 });
 
-test("Photos warns that verified listings will leave Browse", async () => {
-  await selectAllListings();
+describeOnPlatform("android", () => {
+  test("the back button ends the selection and stays on the screen", async () => {
+    await selectAllListings();
 
-  await pressButton("Photos");
+    await pressAndroidBack();
 
-  expect(await screen.findByText(/1 verified listing will leave Browse/)).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "My listings" })).toBeOnTheScreen();
+  });
 });

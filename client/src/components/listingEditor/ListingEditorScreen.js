@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { useAuth } from "../../context/AuthContext";
-import { useEditorStart } from "../../hooks/useEditorBackup";
+import { useInitialEditorState } from "../../hooks/useInitialEditorState";
 import { colors, radius, sizes, spacing } from "../../theme/theme";
+import { EmptyState } from "../shared/EmptyState";
 import { QueryContent } from "../shared/QueryContent";
 import { Screen } from "../shared/Screen";
 import { ScreenHeader } from "../shared/ScreenHeader";
@@ -30,17 +31,28 @@ export function ListingEditorScreen({ route }) {
 }
 
 function EditorLoader({ listingId, title }) {
-  const query = useEditorStart(listingId);
-
-  if (query.data) {
-    const { listing, backup } = query.data;
-    return <ListingEditor title={title} initialListing={listing} backup={backup} />;
+  const query = useInitialEditorState(listingId);
+  if (!query.data) {
+    return (
+      <EditorFrame title={title}>
+        <QueryContent query={query} skeleton={<EditorSkeleton />} />
+      </EditorFrame>
+    );
   }
-  return (
-    <EditorFrame title={title}>
-      <QueryContent query={query} skeleton={<EditorSkeleton />} />
-    </EditorFrame>
-  );
+
+  const { listing, backup } = query.data;
+  if (listing && !listing.allowedActions.includes("edit")) {
+    return (
+      <EditorFrame title={title}>
+        <EmptyState
+          icon="lock"
+          title="This isn't your listing"
+          message="Only the account that listed a space can edit it."
+        />
+      </EditorFrame>
+    );
+  }
+  return <ListingEditor title={listing?.title ?? title} initialListing={listing} backup={backup} />;
 }
 
 function EditorFrame({ title, children }) {

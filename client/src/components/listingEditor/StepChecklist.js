@@ -1,28 +1,32 @@
 import { useFormatters } from "../../context/FormattersContext";
 import { findInvalidFieldNames } from "../../services/listingForm/formSteps";
-import { LISTING_TYPE_LABELS } from "../../utils/listingLabels";
+import { addPriceBasis } from "../../services/listingPricing";
+import { describeSpace } from "../../utils/listingCardText";
+import { FIELD_LABELS, joinLabels } from "../../utils/ownListings";
 import { IconCircle } from "../shared/IconCircle";
 import { ListGroup } from "../shared/ListGroup";
 import { ListRow } from "../shared/ListRow";
+
+const FORM_LABELS = { ...FIELD_LABELS, size: FIELD_LABELS.sizeSqm };
 
 /** `summarize` is called only for a step whose fields are valid. */
 const SECTIONS = [
   {
     step: "space",
     title: "Space",
-    summarize: ({ type, sizeSqm, capacity }, { formatSize, formatCount }) => [
-      LISTING_TYPE_LABELS[type],
-      formatCount(capacity, "person", "people"),
-      formatSize(sizeSqm),
-    ],
+    summarize: (listing, formatters) => [describeSpace(addPriceBasis(listing), formatters)],
   },
-  { step: "location", title: "Location", summarize: ({ address }) => [address] },
+  {
+    step: "location",
+    title: "Location",
+    summarize: ({ externalId, address }) => [externalId.trim(), address],
+  },
   {
     step: "terms",
     title: "Price and amenities",
     summarize: ({ price, pricePeriod, amenities }, { formatPriceWithPeriod, formatCount }) => [
       formatPriceWithPeriod(price, pricePeriod),
-      formatCount(amenities.length, "amenity", "amenities"),
+      amenities.length > 0 && formatCount(amenities.length, "amenity", "amenities"),
     ],
   },
   {
@@ -37,12 +41,16 @@ export function StepChecklist({ form: { submitErrors, steps }, preview }) {
   const formatters = useFormatters();
 
   function renderRow({ step, title, summarize }) {
-    const [invalidFieldName] = findInvalidFieldNames(step, submitErrors);
-    const error = submitErrors[invalidFieldName];
-    const subtitle = error ?? summarize(preview, formatters).join(" · ");
-    const iconProps = error
-      ? { icon: "alert-circle", tone: "warning" }
-      : { icon: "check", tone: "success" };
+    const invalidLabels = findInvalidFieldNames(step, submitErrors).map(
+      (name) => FORM_LABELS[name],
+    );
+    const isValid = invalidLabels.length === 0;
+    const subtitle = isValid
+      ? summarize(preview, formatters).filter(Boolean).join(" · ")
+      : `Check the ${joinLabels(invalidLabels)}.`;
+    const iconProps = isValid
+      ? { icon: "check", tone: "success" }
+      : { icon: "alert-circle", tone: "warning" };
     return (
       <ListRow
         key={step}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { ActionMenu } from "../shared/ActionMenu";
 
-/** Intercepts leaving the editor with unsaved input, and offers to save or discard it. */
+/** Intercepts leaving the editor with unsaved input, and offers to keep or discard it. */
 export function UnsavedChangesMenu({ hasChanges, isSavedRef, saveAction, onDiscard }) {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState(null);
@@ -13,18 +13,25 @@ export function UnsavedChangesMenu({ hasChanges, isSavedRef, saveAction, onDisca
     else setLeaveAction(data.action);
   });
 
+  const leaveEditor = () => navigation.dispatch(leaveAction);
+
   function discardAndLeave() {
     onDiscard();
-    navigation.dispatch(leaveAction);
+    leaveEditor();
   }
+
+  // Offline or during an upload, the editor's backup keeps the input instead of the server.
+  const keepAction = saveAction.disabled
+    ? { label: "Finish later", hint: "Your changes stay on this phone.", onPress: leaveEditor }
+    : { label: "Save and close", onPress: saveAction.onPress };
 
   return (
     <ActionMenu
       visible={leaveAction !== null}
       onClose={() => setLeaveAction(null)}
-      title="Save your changes?"
+      title="Keep your changes?"
       actions={[
-        { ...saveAction, label: "Save and close", icon: "save" },
+        { ...keepAction, icon: "save" },
         { label: "Discard changes", icon: "trash-2", destructive: true, onPress: discardAndLeave },
       ]}
     />

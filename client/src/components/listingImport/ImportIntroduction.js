@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { useExportListings, usePreviewImport } from "../../hooks/useSpreadsheet";
+import { useExportListings } from "../../hooks/useSpreadsheet";
 import { LIMITS } from "../../services/api/constants";
 import { colors, spacing } from "../../theme/theme";
 import { AppText } from "../shared/AppText";
@@ -16,12 +16,14 @@ import { OfflineBanner } from "../shared/OfflineBanner";
 import { Screen } from "../shared/Screen";
 import { ScreenHeader } from "../shared/ScreenHeader";
 import { ScreenScrollView } from "../shared/ScreenScrollView";
+import { FileErrorNotice } from "./FileErrorNotice";
 
 const STEPS = [
   {
     icon: "file-text",
     title: "Choose your spreadsheet",
-    subtitle: "One space per row, with columns like unit, title, address, ZIP and rent.",
+    subtitle:
+      "One space per row: unit, type, title, description, address, postal code, price, size and capacity.",
   },
   {
     icon: "eye",
@@ -31,14 +33,13 @@ const STEPS = [
   {
     icon: "camera",
     title: "Add photos and submit",
-    subtitle: "New spaces arrive as drafts. Select several to give them the same photos.",
+    subtitle: "New spaces arrive as drafts. Give them photos and submit them all at once.",
   },
 ];
 
-export function ImportIntroduction({ onPreview }) {
+export function ImportIntroduction({ fileError, isReading, onChooseFile }) {
   const { formatNumber } = useFormatters();
   const isOnline = useIsOnline();
-  const previewMutation = usePreviewImport();
   const exportMutation = useExportListings();
 
   return (
@@ -79,15 +80,13 @@ export function ImportIntroduction({ onPreview }) {
         </Card>
       </ScreenScrollView>
       <Footer>
-        <ErrorNotice error={previewMutation.error} />
+        {fileError && <FileErrorNotice error={fileError} />}
         <Button
           label="Choose file"
           icon="upload"
           disabled={!isOnline}
-          busy={previewMutation.isPending}
-          onPress={() =>
-            previewMutation.mutate(undefined, { onSuccess: (preview) => onPreview(preview) })
-          }
+          busy={isReading}
+          onPress={onChooseFile}
         />
       </Footer>
     </Screen>

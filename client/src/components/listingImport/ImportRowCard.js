@@ -1,19 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { colors, spacing } from "../../theme/theme";
+import { LISTING_TYPE_LABELS } from "../../utils/listingLabels";
 import { AppText } from "../shared/AppText";
 import { Badge } from "../shared/Badge";
 import { Card } from "../shared/Card";
-import { Notice } from "../shared/Notice";
-import { IMPORT_ACTIONS } from "./importActions";
-import { describeRowError, FIELD_LABELS } from "./rowErrorText";
+import { ImportRowNotes } from "./ImportRowNotes";
+import { IMPORT_ACTIONS } from "./importRows";
 
 const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
-
-function describeChanges({ changedFields, leavesBrowse }) {
-  const labels = changedFields.map((field) => FIELD_LABELS[field]).filter(Boolean);
-  return `Changes ${labels.join(", ")}.${leavesBrowse ? " Goes back to review." : ""}`;
-}
 
 export function ImportRowCard({ row }) {
   const formatters = useFormatters();
@@ -29,11 +24,15 @@ export function ImportRowCard({ row }) {
   ].filter(Boolean);
 
   return (
-    <Card tone={tone}>
+    <Card accessible tone={tone}>
       <View style={styles.summary}>
         <View style={styles.topLine}>
           <AppText variant="caption" color={colors.textSecondary} style={styles.rowLabel}>
-            {joinFacts([`Row ${row.rowNumber}`, listing.externalId])}
+            {joinFacts([
+              `Row ${row.rowNumber}`,
+              listing.externalId,
+              LISTING_TYPE_LABELS[listing.type],
+            ])}
           </AppText>
           <Badge label={label} tone={tone} />
         </View>
@@ -46,10 +45,7 @@ export function ImportRowCard({ row }) {
           </AppText>
         ))}
       </View>
-      {row.action === "update" && <Notice tone="warning" message={describeChanges(row)} />}
-      {row.errors.map((error, index) => (
-        <Notice key={index} icon="alert-circle" {...describeRowError(error, formatters)} />
-      ))}
+      <ImportRowNotes row={row} />
     </Card>
   );
 }

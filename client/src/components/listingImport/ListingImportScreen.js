@@ -1,9 +1,11 @@
-import { useState } from "react";
+import { usePreviewImport } from "../../hooks/useSpreadsheet";
 import { ImportIntroduction } from "./ImportIntroduction";
 import { ImportPreview } from "./ImportPreview";
 
 export function ListingImportScreen() {
-  const [preview, setPreview] = useState(null);
-  if (!preview) return <ImportIntroduction onPreview={setPreview} />;
-  return <ImportPreview preview={preview} onStartOver={() => setPreview(null)} />;
+  const { data: preview, error, isPending, mutate, reset } = usePreviewImport();
+  const chooseFile = () => mutate();
+
+  if (preview) return <ImportPreview preview={preview} onChooseFile={chooseFile} onBack={reset} />;
+  return <ImportIntroduction fileError={error} isReading={isPending} onChooseFile={chooseFile} />;
 }

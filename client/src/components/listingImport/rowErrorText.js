@@ -1,31 +1,11 @@
 import { LIMITS } from "../../services/api/constants";
+import { getFieldErrorMessage } from "../../utils/errorMessages/getErrorMessage";
 import {
   AMENITY_OPTIONS,
   LISTING_TYPE_OPTIONS,
   PRICE_PERIOD_OPTIONS,
 } from "../../utils/listingLabels";
-
-/** The fields that have a column. City and time zone derive from them. */
-export const FIELD_LABELS = {
-  externalId: "unit code",
-  type: "type",
-  title: "title",
-  description: "description",
-  address: "address",
-  district: "district",
-  postalCode: "ZIP code",
-  lat: "latitude",
-  lng: "longitude",
-  price: "price",
-  pricePeriod: "period",
-  sizeSqm: "size",
-  capacity: "capacity",
-  furnished: "furnished",
-  amenities: "amenities",
-  availableFrom: "availability",
-  minimumTermMonths: "minimum term",
-  deposit: "deposit",
-};
+import { FIELD_LABELS } from "../../utils/ownListings";
 
 const OPTIONS_BY_FIELD = {
   type: LISTING_TYPE_OPTIONS,
@@ -53,12 +33,10 @@ const CAUSES = {
   unexpected_date: "Your spreadsheet turned this into a date. Format the cell as text.",
   formula_error: "The formula in this cell has an error.",
   not_utf8: "Some characters can't be read. Save the file as CSV UTF-8.",
-  unknown_postal_code: "We don't know this ZIP code.",
-  unknown_id: "None of your listings has this id. Your own unit codes go in an external id column.",
-  duplicate: "Another of your listings has this unit code.",
+  unknown_id: "None of your listings has this id. If it is your own code, name the column “unit”.",
   duplicate_row: "An earlier row is for the same listing.",
   similar_listing:
-    "You already have a listing with this title and address. To change it, start from an export. To add another, give this row an external id.",
+    "You already have a listing with this title and address. To change it, start from an export. To add another, give this row a code in a “unit” column.",
   not_a_listing: "This looks like a total or a note, not a listing.",
   extra_cells: "This row has more cells than there are columns. Look for a stray comma.",
 };
@@ -78,7 +56,7 @@ function describeCause({ field, code }, { formatNumber, formatSize }) {
     case "unknown_choice":
       return `Choose from: ${OPTIONS_BY_FIELD[field].map(({ label }) => label).join(", ")}.`;
     default:
-      return CAUSES[`${field}.${code}`] ?? CAUSES[code] ?? "Check this value.";
+      return CAUSES[`${field}.${code}`] ?? CAUSES[code] ?? getFieldErrorMessage(field, code);
   }
 }
 

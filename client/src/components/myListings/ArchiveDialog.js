@@ -11,10 +11,10 @@ import { SwitchRow } from "../shared/SwitchRow";
 export function ArchiveDialog({ listingIds, onClose, onArchived = onClose }) {
   const { formatCount } = useFormatters();
   const showSnackbar = useSnackbar();
-  const preview = useArchivePreview(listingIds);
-  const archiving = useArchiveListingBatch();
+  const previewQuery = useArchivePreview(listingIds);
+  const archiveMutation = useArchiveListingBatch();
   const [cancelAcceptedViewings, setCancelAcceptedViewings] = useState(false);
-  const { pendingRequestCount = 0, acceptedViewingCount = 0 } = preview.data ?? {};
+  const { pendingRequestCount = 0, acceptedViewingCount = 0 } = previewQuery.data ?? {};
   const isSingle = listingIds.length === 1;
   const subject = isSingle ? "listing" : formatCount(listingIds.length, "listing");
 
@@ -23,7 +23,7 @@ export function ArchiveDialog({ listingIds, onClose, onArchived = onClose }) {
       showSnackbar(`${formatCount(succeededIds.length, "listing")} archived`);
       onArchived();
     }
-    archiving.mutate({ listingIds, cancelAcceptedViewings }, { onSuccess });
+    archiveMutation.mutate({ listingIds, cancelAcceptedViewings }, { onSuccess });
   }
 
   return (
@@ -33,9 +33,9 @@ export function ArchiveDialog({ listingIds, onClose, onArchived = onClose }) {
       title={isSingle ? "Archive this listing?" : `Archive ${subject}?`}
       message={`${isSingle ? "It" : "They"} won't appear in Browse. You can relist later.`}
       confirmLabel={`Archive ${subject}`}
-      busy={preview.isLoading || archiving.isPending}
+      busy={previewQuery.isLoading || archiveMutation.isPending}
       // Nothing is archived until the user has seen what it cancels.
-      onConfirm={preview.data ? archiveListings : () => preview.refetch()}
+      onConfirm={previewQuery.data ? archiveListings : () => previewQuery.refetch()}
       onCancel={onClose}
     >
       {pendingRequestCount > 0 && (
@@ -53,7 +53,7 @@ export function ArchiveDialog({ listingIds, onClose, onArchived = onClose }) {
           onChange={setCancelAcceptedViewings}
         />
       )}
-      <ErrorNotice error={archiving.error ?? preview.error} />
+      <ErrorNotice error={archiveMutation.error ?? previewQuery.error} />
     </ConfirmDialog>
   );
 }

@@ -20,7 +20,7 @@ export function BatchPhotosScreen({ route, navigation }) {
   const { formatCount } = useFormatters();
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
-  const replacement = useReplaceBatchPhotos();
+  const replaceMutation = useReplaceBatchPhotos();
   // Each photo is uploaded once, to any of the listings; the server shares it with the others.
   const photoUploads = usePhotoUploads([], () => listingIds[0]);
   const { photos, unfinishedCount, hasFailedUpload } = photoUploads;
@@ -35,21 +35,26 @@ export function BatchPhotosScreen({ route, navigation }) {
 
   function applyPhotos() {
     function onSuccess({ succeededIds }) {
+      if (succeededIds.length === 0) return;
       showSnackbar(`Photos applied to ${formatCount(succeededIds.length, "listing")}`);
       allowLeaving();
       navigation.goBack();
     }
-    replacement.mutate({ listingIds, photoIds: photos.map((photo) => photo.id) }, { onSuccess });
+    replaceMutation.mutate(
+      { listingIds, photoIds: photos.map((photo) => photo.id) },
+      { onSuccess },
+    );
   }
 
   const blockingReason = getBlockingReason();
+  const error = replaceMutation.error ?? replaceMutation.data?.failures[0];
   const footer = (
     <>
-      <ErrorNotice error={replacement.error} onRetry={applyPhotos} />
+      <ErrorNotice error={error} onRetry={applyPhotos} />
       <Button
         label={`Apply to ${subject}`}
         disabled={photos.length === 0 || blockingReason !== null}
-        busy={replacement.isPending}
+        busy={replaceMutation.isPending}
         onPress={applyPhotos}
       />
     </>

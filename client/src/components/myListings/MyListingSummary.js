@@ -6,6 +6,7 @@ import {
   describeMissingFields,
   getListingTitle,
   isListingComplete,
+  prefixUnitCode,
 } from "../../utils/ownListings";
 import { AppText } from "../shared/AppText";
 import { Badge } from "../shared/Badge";
@@ -14,11 +15,11 @@ import { ListingPhoto } from "../shared/ListingPhoto";
 /** Cover, title, unit code and status, with the price or with what the listing still needs. */
 export function MyListingSummary({ listing }) {
   const { formatPriceWithPeriod } = useFormatters();
-  const { price, pricePeriod, externalId, photos, status } = listing;
+  const { price, pricePeriod, photos, status, submitErrors } = listing;
   const isComplete = isListingComplete(listing);
   const detail = isComplete
     ? formatPriceWithPeriod(price, pricePeriod)
-    : describeMissingFields(listing);
+    : describeMissingFields(submitErrors);
 
   return (
     <View style={styles.row}>
@@ -33,7 +34,7 @@ export function MyListingSummary({ listing }) {
             color={isComplete ? colors.textSecondary : colors.warning}
             style={styles.detail}
           >
-            {externalId ? `${detail} · ${externalId}` : detail}
+            {prefixUnitCode(listing, detail)}
           </AppText>
           <Badge {...LISTING_STATUSES[status]} />
         </View>

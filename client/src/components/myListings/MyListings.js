@@ -16,13 +16,13 @@ import { MyListingsHeader } from "./MyListingsHeader";
 import { SelectableListingCard } from "./SelectableListingCard";
 import { SelectionFooter } from "./SelectionFooter";
 
-export function MyListings({ status, onStatusChange }) {
+export function MyListings({ initialSelectedIds, status, onStatusChange }) {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState("");
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const listQuery = useMyListings({ q, status });
   const countsQuery = useMyListingCounts(q);
-  const selection = useListingSelection({ q, status });
+  const selection = useListingSelection({ q, status }, initialSelectedIds);
   // The listing outlives `isOpen`, so that the menu keeps its content while it closes.
   const [menu, setMenu] = useState(null);
   const openMenu = useCallback((listing) => setMenu({ listing, isOpen: true }), []);
@@ -33,6 +33,12 @@ export function MyListings({ status, onStatusChange }) {
   function clearFilter() {
     setSearchText("");
     onStatusChange(undefined);
+  }
+
+  // The status filter follows the listings, unless some of them still need attention.
+  function finishSubmission({ failures }) {
+    selection.endSelection();
+    if (status && failures.length === 0) onStatusChange("pending");
   }
 
   function renderListing({ item }) {
@@ -71,7 +77,11 @@ export function MyListings({ status, onStatusChange }) {
         empty={<MyListingsEmptyState q={q} status={status} onClearFilter={clearFilter} />}
       />
       {selection.isSelecting ? (
-        <SelectionFooter listings={selection.listings} onFinish={selection.endSelection} />
+        <SelectionFooter
+          listings={selection.listings}
+          onSubmitted={finishSubmission}
+          onArchived={selection.endSelection}
+        />
       ) : (
         <Footer>
           <Button

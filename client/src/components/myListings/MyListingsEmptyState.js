@@ -1,14 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
 import { LISTING_STATUSES } from "../../utils/ownListings";
 import { EmptyState } from "../shared/EmptyState";
+import { TextButton } from "../shared/TextButton";
 
 export function MyListingsEmptyState({ q, status, onClearFilter }) {
+  const navigation = useNavigation();
+
   if (!q && !status) {
     return (
       <EmptyState
         icon="briefcase"
         title="List your first space"
-        message="Add an office, a desk or a studio in a few minutes, or import many from a spreadsheet."
-      />
+        message="Add an office, a desk or a studio in a few minutes."
+      >
+        <TextButton
+          icon="upload"
+          label="Import from a spreadsheet"
+          onPress={() => navigation.navigate("ListingImport")}
+        />
+      </EmptyState>
     );
   }
 

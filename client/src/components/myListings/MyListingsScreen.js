@@ -4,9 +4,10 @@ import { ScreenHeader } from "../shared/ScreenHeader";
 import { SignedOutState } from "../shared/SignedOutState";
 import { MyListings } from "./MyListings";
 
-/** The `status` param is the status filter, which the import screen sets to "draft". */
+/** The `status` param is the status filter. An import passes its new drafts as `selectedIds`. */
 export function MyListingsScreen({ route, navigation }) {
   const { isSignedIn } = useAuth();
+  const { status, selectedIds } = route.params ?? {};
 
   if (!isSignedIn) {
     return (
@@ -22,8 +23,11 @@ export function MyListingsScreen({ route, navigation }) {
   }
   return (
     <MyListings
-      status={route.params?.status}
-      onStatusChange={(status) => navigation.setParams({ status })}
+      // Each import resets the search and the selection.
+      key={selectedIds?.[0]}
+      initialSelectedIds={selectedIds}
+      status={status}
+      onStatusChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useFormatters } from "../../context/FormattersContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useSubmitListingBatch } from "../../hooks/useMyListings";
-import { canSubmitListing } from "../../utils/ownListings";
+import { canSubmitListing, listMissingFields } from "../../utils/ownListings";
 import { Button } from "../shared/Button";
 import { ButtonRow } from "../shared/ButtonRow";
 import { ErrorNotice } from "../shared/ErrorNotice";
@@ -17,20 +17,23 @@ const getIds = (listings) => listings.map((listing) => listing.id);
 const canArchiveListing = (listing) => listing.allowedActions.includes("archive");
 
 function describeSubmission({ succeededIds, failures }, formatCount) {
-  const incompleteCount = failures.filter((failure) => failure.fields).length;
   const outcome = `${formatCount(succeededIds.length, "listing")} submitted for review`;
-  if (incompleteCount === 0) return outcome;
-  return `${outcome}. ${formatCount(incompleteCount, "still needs", "still need")} details or photos.`;
+  const fieldErrors = failures.map((failure) => failure.fields).filter(Boolean);
+  if (fieldErrors.length === 0) return outcome;
+
+  const subject = formatCount(fieldErrors.length, "listing still needs", "listings still need");
+  const reason = `${subject} ${listMissingFields(fieldErrors)}.`;
+  return succeededIds.length > 0 ? `${outcome}. ${reason}` : reason;
 }
 
 /** The actions on the selected `listings`. Each applies to those whose status allows it. */
-export function SelectionFooter({ listings, onFinish }) {
+export function SelectionFooter({ listings, onSubmitted, onArchived }) {
   const navigation = useNavigation();
   const { formatCount, formatNumber } = useFormatters();
   const { playHaptic } = useDevice();
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
-  const submission = useSubmitListingBatch();
+  const submitMutation = useSubmitListingBatch();
   const [isArchiving, setIsArchiving] = useState(false);
   const submittableIds = getIds(listings.filter(canSubmitListing));
   const archivableIds = getIds(listings.filter(canArchiveListing));
@@ -45,14 +48,14 @@ export function SelectionFooter({ listings, onFinish }) {
       const hasSubmittedAny = result.succeededIds.length > 0;
       playHaptic(hasSubmittedAny ? "success" : "error");
       showSnackbar(describeSubmission(result, formatCount));
-      if (hasSubmittedAny) onFinish();
+      if (hasSubmittedAny) onSubmitted(result);
     }
-    submission.mutate(submittableIds, { onSuccess });
+    submitMutation.mutate(submittableIds, { onSuccess });
   }
 
   return (
     <Footer note={!isOnline && "You can change listings once you're back online."}>
-      <ErrorNotice error={submission.error} onRetry={submitListings} />
+      <ErrorNotice error={submitMutation.error} onRetry={submitListings} />
       <ButtonRow grow="last">
         <Button
           compact
@@ -74,7 +77,7 @@ export function SelectionFooter({ listings, onFinish }) {
             submittableIds.length > 0 ? `Submit ${formatNumber(submittableIds.length)}` : "Submit"
           }
           disabled={!isOnline || submittableIds.length === 0}
-          busy={submission.isPending}
+          busy={submitMutation.isPending}
           onPress={submitListings}
         />
       </ButtonRow>
@@ -82,7 +85,7 @@ export function SelectionFooter({ listings, onFinish }) {
         <ArchiveDialog
           listingIds={archivableIds}
           onClose={() => setIsArchiving(false)}
-          onArchived={onFinish}
+          onArchived={onArchived}
         />
       )}
     </Footer>

@@ -2,7 +2,7 @@ import { apiClient } from "./apiClient";
 
 /**
  * @typedef {import("./schema").components["schemas"]} Schemas
- * @typedef {{q?: string, status?: Schemas["ListingStatus"]}} MyListingsFilter
+ * @typedef {{q?: string, status?: Schemas["ListingStatus"], hasPhotos?: boolean}} MyListingsFilter
  */
 
 // A photo over a slow connection, or a batch of 1,000 listings, can exceed the default timeout.

@@ -9,7 +9,7 @@ const REQUIRED_MESSAGES = {
   title: "Enter a title.",
   description: "Describe the space.",
   size: "Enter the size.",
-  capacity: "Enter a number.",
+  capacity: "Enter how many.",
   address: "Enter the street address.",
   postalCode: "Enter the postal code.",
   price: "Enter a price.",

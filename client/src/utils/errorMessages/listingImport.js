@@ -1,6 +1,4 @@
 export const listingImportErrorMessages = {
-  spreadsheet_too_large: "This file is over 5 MB. Split it into smaller files.",
-  "file.too_many_rows": "This file has over 1,000 rows. Split it into smaller files.",
   "file.content_too_large":
     "This file is too large to read. Copy only your listings into a new spreadsheet.",
   "file.header_missing":
