@@ -29,17 +29,19 @@ function generatePrice(random, city, { type, capacity, pricePeriod }) {
   return Math.round(price / step) * step;
 }
 
-function generateLocation(random, city) {
-  const { district, postalCode, lat, lng, street } = random.pickItem(city.neighborhoods);
+function generateLocation(random, city, indexInCity) {
+  const outerNeighborhood = city.outerNeighborhoods[city.listingCount - 1 - indexInCity];
+  const neighborhoods = outerNeighborhood ? [outerNeighborhood] : city.centralNeighborhoods;
+  const { district, postalCode, lat, lng, street } = random.pickItem(neighborhoods);
   const addOffset = (degrees) =>
     Number((degrees + random.nextNumber(-PIN_SPREAD_DEGREES, PIN_SPREAD_DEGREES)).toFixed(5));
   const address = `${random.nextInteger(12, 480)} ${street}, Suite ${random.nextInteger(2, 9)}00`;
   return { district, postalCode, address, lat: addOffset(lat), lng: addOffset(lng) };
 }
 
-function generateInput(random, city, type, titleIndex) {
+function generateInput(random, city, { type, titleIndex, indexInCity }) {
   const template = TEMPLATES[type];
-  const location = generateLocation(random, city);
+  const location = generateLocation(random, city, indexInCity);
   const capacity = random.nextInteger(...template.capacityRange);
   const pricePeriod = random.pickItem(template.pricePeriods);
   const price = generatePrice(random, city, { type, capacity, pricePeriod });
@@ -83,7 +85,7 @@ function generateListings() {
       status,
       ageHours: 6 + indexInCity * ageStepHours + random.nextNumber(0, 4),
       availableInDays: random.pickItem([0, 0, 0, 14, 30, 45]),
-      input: generateInput(random, city, type, titleIndexes[type]++),
+      input: generateInput(random, city, { type, titleIndex: titleIndexes[type]++, indexInCity }),
     };
   });
 }
