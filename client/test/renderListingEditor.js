@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { ListingEditorScreen } from "../src/components/listingEditor/ListingEditorScreen";
 import { buildPhoto } from "./factories/listings";
 import { buildOwnListing } from "./factories/ownListings";
@@ -37,10 +37,6 @@ export async function renderListingEditor({ listing, section, api, ...renderOpti
   await screen.findByText(/^Step \d of 5$/);
   if (section) await pressButton(new RegExp(`^${section}`));
   return result;
-}
-
-export async function fillField(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 /** Waits for the editor to close, and returns the body of its last edit. */

@@ -2,8 +2,8 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 import { createVerifiedListing } from "../../../e2e/support/listings";
 import { launchApp, setUpBackend } from "../../test/acceptance";
 import { buildLocalFile } from "../../test/factories/files";
+import { fillInputs } from "../../test/formInputs";
 import { pressButton, pressControl } from "../../test/interactions";
-import { fillField } from "../../test/renderListingEditor";
 
 const backend = setUpBackend();
 
@@ -25,18 +25,19 @@ async function returnToBrowse() {
 
 async function fillEditor() {
   await pressControl("Private office", "radio");
-  await fillField("Title", "Office with a window");
-  await fillField("Description", DESCRIPTION);
-  await fillField("Size", "18");
-  await fillField("Capacity", "3");
+  await fillInputs({
+    Title: "Office with a window",
+    Description: DESCRIPTION,
+    Size: "18",
+    Capacity: "3",
+  });
   await pressButton("Next");
 
-  await fillField("Street address", "24 W 21st St");
-  await fillField("ZIP code", "10010");
+  await fillInputs({ "Street address": "24 W 21st St", "ZIP code": "10010" });
   await screen.findByTestId("pin-map");
   await pressButton("Next");
 
-  await fillField("Price", "2,400");
+  await fillInputs({ Price: "2,400" });
   await pressButton("Next");
 
   await pressButton("Choose from library");
@@ -68,7 +69,7 @@ test("check 4: a price edit returns a verified listing to pending, out of Browse
 
   await fireEventAsync.press(await screen.findByText(title));
   await pressButton(/^Price and amenities/);
-  await fillField("Price", "4900");
+  await fillInputs({ Price: "4900" });
   await pressButton("Save");
   await pressButton("Save and send to review");
 

@@ -6,13 +6,10 @@ import { buildListing } from "../../../test/factories/listings";
 import { buildOwnListing } from "../../../test/factories/ownListings";
 import { buildProfile } from "../../../test/factories/profiles";
 import { confirmPicker } from "../../../test/fakeDeviceViews";
+import { fillInputs } from "../../../test/formInputs";
 import { pressButton } from "../../../test/interactions";
 import { describeOnPlatform } from "../../../test/platform";
-import {
-  fillField,
-  renderListingEditor,
-  waitForSavedInput,
-} from "../../../test/renderListingEditor";
+import { renderListingEditor, waitForSavedInput } from "../../../test/renderListingEditor";
 import { renderScreen } from "../../../test/renderScreen";
 
 const DRAFT = buildOwnListing({ status: "draft" });
@@ -21,7 +18,7 @@ describe("validation", () => {
   test("Next stays on a step that has errors", async () => {
     await renderListingEditor();
 
-    await fillField("Title", "Loft");
+    await fillInputs({ Title: "Loft" });
     await pressButton("Next");
 
     expect(await screen.findByText("Use at least 5 characters.")).toBeOnTheScreen();
@@ -32,7 +29,7 @@ describe("validation", () => {
     await pressButton("Next");
     await screen.findByText("Enter a title.");
 
-    await fillField("Title", "Corner loft");
+    await fillInputs({ Title: "Corner loft" });
 
     expect(screen.queryByText("Enter a title.")).toBeNull();
   });
@@ -59,7 +56,7 @@ describe("saving", () => {
   test("a draft may be incomplete", async () => {
     const { api } = await renderListingEditor();
 
-    await fillField("Title", "Lof");
+    await fillInputs({ Title: "Lof" });
     await pressButton("Save draft");
 
     expect(await waitForSavedInput(api)).toEqual({ title: "Lof" });
@@ -76,7 +73,7 @@ describe("saving", () => {
       api: { "PATCH /listings/:id": patchListing },
     });
 
-    await fillField("Price", text);
+    await fillInputs({ Price: text });
     await pressButton("Save draft");
     await pressButton("Retry");
 
@@ -88,8 +85,7 @@ describe("saving", () => {
 
     await pressButton(/^Per/);
     await confirmPicker("day");
-    await fillField("Deposit", "1,000");
-    await fillField("Minimum term", "6");
+    await fillInputs({ Deposit: "1,000", "Minimum term": "6" });
     await pressButton(/^Available from/);
     await confirmPicker("2027-03-01");
     await pressButton("Save draft");
@@ -131,7 +127,7 @@ describe("editing a verified listing", () => {
       section: "Price",
       api: { "PATCH /listings/:id": patchListing },
     });
-    await fillField("Price", "4900");
+    await fillInputs({ Price: "4900" });
     await pressButton("Save");
     return () => patchListing.mock.calls.filter(([{ query }]) => !query.dryRun).length;
   }
@@ -156,7 +152,7 @@ describe("editing a verified listing", () => {
 describe("unsaved input", () => {
   test("survives an app restart", async () => {
     await renderListingEditor({ listing: DRAFT, section: "Price" });
-    await fillField("Price", "4900");
+    await fillInputs({ Price: "4900" });
 
     await cleanupAsync();
     await renderListingEditor({ listing: DRAFT });
@@ -166,7 +162,7 @@ describe("unsaved input", () => {
 
   test("can be kept for later when the editor is closed offline", async () => {
     await renderListingEditor({ device: { isOnline: false } });
-    await fillField("Title", "Sunny studio");
+    await fillInputs({ Title: "Sunny studio" });
 
     await pressButton("Close");
     await pressButton(/^Finish later/);
@@ -179,7 +175,7 @@ describe("unsaved input", () => {
 
   test("is not shown to another account", async () => {
     await renderListingEditor();
-    await fillField("Title", "Sunny studio");
+    await fillInputs({ Title: "Sunny studio" });
 
     await cleanupAsync();
     await renderListingEditor({ profile: buildProfile({ id: "other-account" }) });
@@ -189,7 +185,7 @@ describe("unsaved input", () => {
 
   test("is gone once discarded", async () => {
     await renderListingEditor();
-    await fillField("Title", "Sunny studio");
+    await fillInputs({ Title: "Sunny studio" });
 
     await pressButton("Close");
     await pressButton("Discard changes");
@@ -202,7 +198,7 @@ describe("unsaved input", () => {
 
   test("leaves no draft behind when it was never saved", async () => {
     const { api } = await renderListingEditor({ api: { "PATCH /listings/:id": NETWORK_FAILURE } });
-    await fillField("Title", "Sunny studio");
+    await fillInputs({ Title: "Sunny studio" });
     await pressButton("Save draft");
     await screen.findByText("Retry");
 
@@ -232,7 +228,7 @@ describeOnPlatform("android", () => {
 
   test("the back button asks before it drops unsaved input", async () => {
     await renderListingEditor();
-    await fillField("Title", "Sunny studio");
+    await fillInputs({ Title: "Sunny studio" });
 
     await pressAndroidBack();
 

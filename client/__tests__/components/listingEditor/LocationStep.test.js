@@ -1,9 +1,9 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { buildOwnListing } from "../../../test/factories/ownListings";
+import { fillInputs } from "../../../test/formInputs";
 import { pressButton } from "../../../test/interactions";
 import {
   POSTAL_PLACE,
-  fillField,
   renderListingEditor,
   waitForSavedInput,
 } from "../../../test/renderListingEditor";
@@ -13,7 +13,7 @@ const CHICAGO_POINT = { lat: 41.8858, lng: -87.6181 };
 async function enterPostalCode(postalCode) {
   const listing = buildOwnListing({ status: "draft", postalCode: null, lat: null, lng: null });
   const result = await renderListingEditor({ listing, section: "Location" });
-  await fillField("ZIP code", postalCode);
+  await fillInputs({ "ZIP code": postalCode });
   return result;
 }
 

@@ -1,7 +1,7 @@
 import { useFormatters } from "../../context/FormattersContext";
 import { findInvalidFieldNames } from "../../services/listingForm/formSteps";
 import { addPriceBasis } from "../../services/listingPricing";
-import { describeSpace } from "../../utils/listingCardText";
+import { describePrice, describeSpace } from "../../utils/listingCardText";
 import { FIELD_LABELS, joinLabels } from "../../utils/ownListings";
 import { IconCircle } from "../shared/IconCircle";
 import { ListGroup } from "../shared/ListGroup";
@@ -14,7 +14,7 @@ const SECTIONS = [
   {
     step: "space",
     title: "Space",
-    summarize: (listing, formatters) => [describeSpace(addPriceBasis(listing), formatters)],
+    summarize: (listing, formatters) => [describeSpace(listing, formatters)],
   },
   {
     step: "location",
@@ -24,9 +24,9 @@ const SECTIONS = [
   {
     step: "terms",
     title: "Price and amenities",
-    summarize: ({ price, pricePeriod, amenities }, { formatPriceWithPeriod, formatCount }) => [
-      formatPriceWithPeriod(price, pricePeriod),
-      amenities.length > 0 && formatCount(amenities.length, "amenity", "amenities"),
+    summarize: ({ amenities, ...listing }, formatters) => [
+      describePrice(listing, formatters),
+      amenities.length > 0 && formatters.formatCount(amenities.length, "amenity", "amenities"),
     ],
   },
   {
@@ -46,7 +46,7 @@ export function StepChecklist({ form: { submitErrors, steps }, preview }) {
     );
     const isValid = invalidLabels.length === 0;
     const subtitle = isValid
-      ? summarize(preview, formatters).filter(Boolean).join(" · ")
+      ? summarize(addPriceBasis(preview), formatters).filter(Boolean).join(" · ")
       : `Check the ${joinLabels(invalidLabels)}.`;
     const iconProps = isValid
       ? { icon: "check", tone: "success" }

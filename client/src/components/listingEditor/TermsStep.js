@@ -15,8 +15,8 @@ import { FieldRow } from "./FieldRow";
 function describePriceBasis(values, formatPrice) {
   const { priceBasis, pricePerPerson, capacity } = addPriceBasis(values);
   if (priceBasis === "per_person") return "The price is per person.";
-  if (!(pricePerPerson >= 1 && capacity > 1)) return "The price is for the whole space.";
-  return `For the whole space: ${formatPrice(Math.round(pricePerPerson))} per person.`;
+  if (!(pricePerPerson > 0 && capacity > 1)) return "The price is for the whole space.";
+  return `For the whole space: ${formatPrice(pricePerPerson)} per person.`;
 }
 
 export function TermsStep({ form: { control, values } }) {

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
+import { addPriceBasis } from "../../services/listingPricing";
 import { colors, spacing } from "../../theme/theme";
+import { describePrice } from "../../utils/listingCardText";
 import { LISTING_TYPE_LABELS } from "../../utils/listingLabels";
 import { AppText } from "../shared/AppText";
 import { Badge } from "../shared/Badge";
@@ -16,7 +18,7 @@ export function ImportRowCard({ row }) {
   const { label, tone } = IMPORT_ACTIONS[row.action];
   const factLines = [
     joinFacts([
-      listing.price && formatters.formatPriceWithPeriod(listing.price, listing.pricePeriod),
+      listing.price && describePrice(addPriceBasis(listing), formatters),
       listing.capacity && formatters.formatCount(listing.capacity, "person", "people"),
       listing.sizeSqm && formatters.formatSize(listing.sizeSqm),
     ]),

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
+import { addPriceBasis } from "../../services/listingPricing";
 import { colors, radius, sizes, spacing } from "../../theme/theme";
+import { describePrice } from "../../utils/listingCardText";
 import {
   LISTING_STATUSES,
   describeMissingFields,
@@ -14,11 +16,11 @@ import { ListingPhoto } from "../shared/ListingPhoto";
 
 /** Cover, title, unit code and status, with the price or with what the listing still needs. */
 export function MyListingSummary({ listing }) {
-  const { formatPriceWithPeriod } = useFormatters();
-  const { price, pricePeriod, photos, status, submitErrors } = listing;
+  const formatters = useFormatters();
+  const { photos, status, submitErrors } = listing;
   const isComplete = isListingComplete(listing);
   const detail = isComplete
-    ? formatPriceWithPeriod(price, pricePeriod)
+    ? describePrice(addPriceBasis(listing), formatters)
     : describeMissingFields(submitErrors);
 
   return (
