@@ -130,7 +130,7 @@ const mapScenarios = [
       await openBrowse(context);
       await context.app.tap("Map");
       await context.app.setOffline(true);
-      await context.app.waitForText("The map needs a connection");
+      await context.app.waitForText("The map can't load");
     },
   },
 ];

@@ -46,6 +46,16 @@ test("pressing a pin shows its card", async () => {
   expect(await screen.findByRole("button", { name: /^Corner loft/ })).toBeOnTheScreen();
 });
 
+test("pans a pin that its card would cover into the upper half", async () => {
+  const pin = buildMapPin({ lat: 40.7 });
+  await openMap({ "GET /listings/map": { pins: [pin], clusters: [] } });
+
+  await pressControl("$5,200");
+
+  const [, south, , north] = screen.getByTestId("listings-map").props.focusBounds;
+  expect((north - pin.lat) / (north - south)).toBeCloseTo(1 / 3);
+});
+
 test("a pin remains marked as viewed after it is deselected", async () => {
   await openMap();
   await pressControl("$5,200");
@@ -124,7 +134,7 @@ test("gives one notice when the tiles fail offline", async () => {
   await device.setOnline(false);
   await fireMapEvent("tileError");
 
-  expect(screen.getByRole("alert")).toHaveTextContent("Offline. The map needs a connection.");
+  expect(screen.getByRole("alert")).toHaveTextContent("Offline. The map can't load.");
 });
 
 test("keeps the list mounted, and so its scroll offset, below the map", async () => {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormatters } from "../../context/FormattersContext";
 import { colors, opacity, radius, spacing } from "../../theme/theme";
 import { describeLocation, describeSpace } from "../../utils/listingCardText";
@@ -10,6 +10,8 @@ import { ListingPrice } from "./ListingPrice";
 
 export const COMPACT_PHOTO_WIDTH = "32%";
 
+// With enlarged text, a price no longer fits beside the photo below this width.
+const MIN_ROW_WIDTH = 250;
 const AVAILABILITY_TONES = { updating: "warning", unavailable: "neutral" };
 
 /**
@@ -18,16 +20,18 @@ const AVAILABILITY_TONES = { updating: "warning", unavailable: "neutral" };
  */
 export function CompactListing({ listing, titleLineCount = 2, children }) {
   const formatters = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = width / fontScale >= MIN_ROW_WIDTH;
   const availabilityLabel = AVAILABILITY_LABELS[listing.availability];
   const isAvailable = availabilityLabel === undefined;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.listing, isRow && styles.row]}>
       <ListingPhoto
         url={listing.thumbnailUrl}
         style={[styles.photo, !isAvailable && styles.dimmed]}
       />
-      <View style={styles.text}>
+      <View style={[styles.text, isRow && styles.rowText]}>
         <View style={styles.headline}>
           <AppText variant="label" numberOfLines={titleLineCount}>
             {listing.title}
@@ -61,10 +65,12 @@ export function CompactListing({ listing, titleLineCount = 2, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md },
+  listing: { gap: spacing.md },
+  row: { flexDirection: "row" },
   photo: { width: COMPACT_PHOTO_WIDTH, minHeight: 88, borderRadius: radius.control },
   dimmed: { opacity: opacity.disabled },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2 },
+  rowText: { flex: 1 },
   // Reversed, so that a screen reader starts with the title.
   headline: { flexDirection: "column-reverse", gap: 2 },
   // Leaves room for the parent's save button.

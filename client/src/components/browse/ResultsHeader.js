@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     alignContent: "center",
-    columnGap: spacing.md,
+    justifyContent: "flex-end",
+    columnGap: spacing.lg,
   },
   count: { flexGrow: 1 },
 });

@@ -51,3 +51,14 @@ export function intersectBounds(first, second) {
   const [east, north] = [2, 3].map((index) => Math.min(first[index], second[index]));
   return west < east && south < north ? [west, south, east, north] : null;
 }
+
+/**
+ * Moves `bounds` south until `lat` is a third of the way from their top. Returns null if `lat` is
+ * already in their upper half.
+ */
+export function panToLatitude([west, south, east, north], lat) {
+  if (lat >= (south + north) / 2) return null;
+  const latSpan = north - south;
+  const pannedNorth = lat + latSpan / 3;
+  return [west, Math.max(pannedNorth - latSpan, -90), east, pannedNorth];
+}

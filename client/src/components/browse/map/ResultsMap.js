@@ -6,7 +6,7 @@ import { useAndroidBack } from "../../../hooks/useAndroidBack";
 import { useListingMap } from "../../../hooks/useListingSearch";
 import { LIMITS } from "../../../services/api/constants";
 import { spacing } from "../../../theme/theme";
-import { intersectBounds } from "../../../utils/searchFilter/areas";
+import { intersectBounds, panToLatitude } from "../../../utils/searchFilter/areas";
 import { setArea } from "../../../utils/searchFilter/searchState";
 import { FloatingButton } from "../FloatingButton";
 import { MapStatus } from "./MapStatus";
@@ -29,8 +29,10 @@ export function ResultsMap({
 }) {
   const { ListingsMap, playHaptic } = useDevice();
   const [viewport, setViewport] = useFilterScopedState(search.filter);
+  const [pannedBounds, setPannedBounds] = useFilterScopedState(search.filter);
   const [selection, setSelection] = useFilterScopedState(search.filter);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const focusBounds = pannedBounds ?? searchBounds;
   const clearSelection = () => setSelection(null);
   useAndroidBack(true, selection ? clearSelection : onShowList);
 
@@ -40,11 +42,20 @@ export function ResultsMap({
   const mapQuery = useListingMap(search.filter, visibleBounds ?? searchBounds);
   const pins = useLabelledPins(mapQuery.data?.pins ?? NO_MARKERS);
 
+  // The sheet and the List button cover the lower half of the map.
+  function revealPin(lat) {
+    const bounds = panToLatitude(viewport ?? focusBounds, lat);
+    if (!bounds) return;
+    setPannedBounds(bounds);
+    if (viewport) setViewport(bounds);
+  }
+
   function selectPin(pinId) {
     const { lat, lng } = pins.find((pin) => pin.id === pinId);
     const colocatedPins = pins.filter((pin) => pin.lat === lat && pin.lng === lng);
     playHaptic("selection");
     setSelection({ pinId, bounds: [lng, lat, lng, lat], listingCount: colocatedPins.length });
+    revealPin(lat);
     onListingView(pinId);
   }
 
@@ -56,7 +67,7 @@ export function ResultsMap({
   return (
     <View style={styles.container}>
       <ListingsMap
-        focusBounds={searchBounds}
+        focusBounds={focusBounds}
         pins={pins}
         clusters={mapQuery.data?.clusters ?? NO_MARKERS}
         selectedPinId={selection?.pinId ?? null}

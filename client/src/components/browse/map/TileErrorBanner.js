@@ -5,7 +5,7 @@ import { Banner } from "../../shared/Banner";
 import { IconButton } from "../../shared/IconButton";
 
 const ONLINE_NOTICE = { icon: "map", message: "The map couldn't load. Showing the list." };
-const OFFLINE_NOTICE = { icon: "wifi-off", message: "Offline. The map needs a connection." };
+const OFFLINE_NOTICE = { icon: "wifi-off", message: "Offline. The map can't load." };
 
 /** Says why the list replaced the map. */
 export function TileErrorBanner({ onDismiss }) {
