@@ -5,6 +5,7 @@ const PATH_BUILDERS = {
   conversation: (id) => `conversations/${id}`,
   screening: () => "screening",
   savedSearch: (id) => `saved-searches/${id}`,
+  report: () => "notifications",
 };
 
 /**

@@ -49,7 +49,8 @@ export function useOpenNotification() {
     ({ id, target, readAt }) => {
       if (!readAt) markRead({ ids: [id] });
       const { name, params } = getTargetRoute(target);
-      navigation.navigate(name, params);
+      // Without `pop`, a screen that is already open would be moved within the native stack.
+      navigation.navigate(name, params, { pop: true });
     },
     [markRead, navigation],
   );

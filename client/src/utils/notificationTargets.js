@@ -5,6 +5,7 @@ const TARGETS = {
   conversation: { icon: "message-circle", routeName: "ChatThread", idParameter: "conversationId" },
   screening: { icon: "shield", routeName: "ScreeningProfile" },
   savedSearch: { icon: "search", routeName: "SavedSearch", idParameter: "savedSearchId" },
+  report: { icon: "flag", routeName: "Notifications" },
 };
 
 // A newer server can send a target type that this version of the app does not know.

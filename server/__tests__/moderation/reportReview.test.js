@@ -98,6 +98,19 @@ test.each(["upheld", "dismissed"])(
   },
 );
 
+test.each([
+  ["upheld", /agreed with you/],
+  ["dismissed", /found nothing/],
+])("the reporter is notified when the report is %s", async (status, expectedPattern) => {
+  const reporter = await createMember(server.context);
+  const report = await createUserReport(server.context, { reporterId: reporter.id });
+
+  await resolveReport(report, status).expect(200);
+
+  const response = await server.requestAs(reporter).get("/notifications");
+  expect(response.body.items).toMatchObject([{ body: expect.stringMatching(expectedPattern) }]);
+});
+
 test("a resolved report gets 409", async () => {
   await resolveReport(await createUserReport(server.context, { status: "dismissed" })).expect(409);
 });

@@ -1,46 +1,29 @@
-import { useCallback } from "react";
+import { useAuth } from "../../context/AuthContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import {
-  useMarkNotificationsRead,
-  useNotifications,
-  useOpenNotification,
-  useUnreadNotificationCount,
-} from "../../hooks/useNotifications";
+import { useMarkNotificationsRead, useUnreadNotificationCount } from "../../hooks/useNotifications";
 import { getErrorMessage } from "../../utils/errorMessages/getErrorMessage";
-import { EmptyState } from "../shared/EmptyState";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PaginatedList } from "../shared/PaginatedList";
 import { Screen } from "../shared/Screen";
 import { ScreenHeader } from "../shared/ScreenHeader";
+import { SignedOutState } from "../shared/SignedOutState";
 import { TextButton } from "../shared/TextButton";
-import { NotificationCard } from "./NotificationCard";
+import { NotificationList } from "./NotificationList";
 
-export function NotificationsScreen({ navigation }) {
-  const notifications = useNotifications();
-  const openNotification = useOpenNotification();
-  const renderNotification = useCallback(
-    ({ item }) => <NotificationCard notification={item} onOpen={openNotification} />,
-    [openNotification],
-  );
+export function NotificationsScreen() {
+  const { isSignedIn } = useAuth();
 
   return (
     <Screen>
       <ScreenHeader title="Notifications" action={<MarkAllReadButton />} />
-      <OfflineBanner />
-      <PaginatedList
-        query={notifications}
-        renderItem={renderNotification}
-        empty={
-          <EmptyState
-            icon="bell"
-            title="No notifications yet"
-            message="News about your viewings, listings and saved searches will appear here."
-            actionLabel="Notification settings"
-            onAction={() => navigation.navigate("NotificationSettings")}
-          />
-        }
-      />
+      {isSignedIn ? (
+        <NotificationList />
+      ) : (
+        <SignedOutState
+          icon="bell"
+          title="Stay up to date"
+          message="Sign in for news about your viewings, listings and saved searches."
+        />
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,6 @@ import { NotificationsScreen } from "../../components/notifications/Notification
 
 /** @type {import("../routes").Feature} */
 export const notificationsFeature = {
-  screens: [{ name: "Notifications", component: NotificationsScreen }],
+  screens: [{ name: "Notifications", component: NotificationsScreen, path: "notifications" }],
   Overlay: NotificationOverlay,
 };
