@@ -10,7 +10,6 @@ import {
   fetchAccount,
   updateAccount,
 } from "../services/api/accountApi";
-import { signOut, signOutOtherDevices } from "../services/api/authApi";
 import { getErrorMessage } from "../utils/errorMessages/getErrorMessage";
 
 const QUERY_KEY = ["account"];
@@ -80,16 +79,6 @@ export function useCorrectEmail() {
 
 export function useConfirmEmail() {
   return useProfileMutation(confirmEmail);
-}
-
-export function useSignOut() {
-  const { endSession } = useAuth();
-  // The phone discards its token even when the server cannot be reached to revoke it.
-  return useMutation({ mutationFn: signOut, onSettled: () => endSession("signed_out") });
-}
-
-export function useSignOutOtherDevices() {
-  return useMutation({ mutationFn: signOutOtherDevices });
 }
 
 export function useDeleteAccount() {

@@ -61,7 +61,13 @@ export function useCodeSignIn() {
 }
 
 export function usePasswordReset() {
-  return useSessionMutation(resetPassword);
+  const showSnackbar = useSnackbar();
+  return useSessionMutation(async (values) => {
+    const session = await resetPassword(values);
+    // After a revocation, RevocationNoticeScreen confirms the new password.
+    if (!session.credentialsRevoked) showSnackbar("Password saved.");
+    return session;
+  });
 }
 
 export function useNameSetup({ token }) {

@@ -2,10 +2,16 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useAuth } from "../context/AuthContext";
 
+function getRoutesAfterExit(routes) {
+  const welcomeIndex = routes.findIndex((route) => route.name === "Welcome");
+  if (welcomeIndex > 0) return routes.slice(0, welcomeIndex);
+  // A signed-in member who resets a password came from the tabs, which keep their state.
+  return [routes.find((route) => route.name === "Tabs") ?? { name: "Tabs" }];
+}
+
 /** Removes Welcome and every route above it; when nothing is below, the tabs replace them. */
 function createExitAction(state) {
-  const welcomeIndex = state.routes.findIndex((route) => route.name === "Welcome");
-  const routes = welcomeIndex > 0 ? state.routes.slice(0, welcomeIndex) : [{ name: "Tabs" }];
+  const routes = getRoutesAfterExit(state.routes);
   return CommonActions.reset({ index: routes.length - 1, routes });
 }
 

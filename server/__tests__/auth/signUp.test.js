@@ -65,7 +65,7 @@ test("refuses an address that differs from another account's only in case", asyn
 
   const response = await postSignUp({ email: "MAYA@example.com" }).expect(409);
 
-  expect(response.body.code).toBe("email_taken");
+  expect(response.body).toMatchObject({ code: "email_taken", fields: { email: "email_taken" } });
 });
 
 test("creates one account for simultaneous sign-ups with one address", async () => {

@@ -13,7 +13,8 @@ const CORRECTION_RATE_LIMIT = { name: "email_corrections", limit: 10, windowMs: 
 
 function rethrowAsEmailTaken(error) {
   if (!(error instanceof UniqueConstraintError)) throw error;
-  throw new ConflictError("email_taken", "Another account has this e-mail address");
+  const conflict = new ConflictError("email_taken", "Another account has this e-mail address");
+  throw Object.assign(conflict, { fields: { email: "email_taken" } });
 }
 
 /**

@@ -41,9 +41,10 @@ test("returns to the code with the corrected address", async () => {
 });
 
 test("says when the corrected address has another account", async () => {
-  await openConfirmation({ "PUT /account/email": buildErrorResponse(409, "email_taken") });
+  const conflict = buildErrorResponse(409, "email_taken", { email: "email_taken" });
+  await openConfirmation({ "PUT /account/email": conflict });
 
   await submitCorrection();
 
-  expect(await screen.findByRole("alert")).toHaveTextContent(/already an account/);
+  expect(await screen.findByText(/already an account/)).toBeOnTheScreen();
 });

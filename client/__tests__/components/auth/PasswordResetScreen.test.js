@@ -3,6 +3,7 @@ import { buildErrorResponse } from "../../../test/apiStub";
 import { buildSession } from "../../../test/factories/accounts";
 import { fillInputs } from "../../../test/formInputs";
 import { pressControl } from "../../../test/interactions";
+import { renderApp } from "../../../test/renderApp";
 import { renderWelcome } from "../../../test/renderWelcome";
 
 async function submitReset(resetRoute) {
@@ -39,4 +40,22 @@ test("explains what was erased when the address was unconfirmed", async () => {
   await submitReset(buildSession({ credentialsRevoked: true }));
 
   expect(await screen.findByText(/erased any screening profile/)).toBeOnTheScreen();
+});
+
+test("returns a signed-in member to the Account tab", async () => {
+  const session = buildSession();
+  await renderApp({
+    profile: session.profile,
+    api: { "POST /auth/code/request": null, "POST /auth/password/reset": session },
+  });
+  await pressControl(/^Account/, "tab");
+  await pressControl("Password and devices");
+  await pressControl(/^Change password/);
+  await pressControl("Forgot your current password?");
+  await fillInputs({ Code: "123456", "New password": "a new password" });
+
+  await pressControl("Save password");
+
+  await screen.findByText("Password saved.");
+  expect(await screen.findByRole("button", { name: "Edit profile" })).toBeOnTheScreen();
 });

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import { useAuth } from "../../context/AuthContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useChangePassword } from "../../hooks/useAccount";
 import { useMutationForm } from "../../hooks/useMutationForm";
 import { useCodeRequest } from "../../hooks/useSignIn";
+import { FormLink } from "../auth/FormLink";
 import { PasswordField } from "../auth/PasswordField";
 import { ErrorNotice } from "../shared/ErrorNotice";
 import { MutationFormScreen } from "../shared/MutationFormScreen";
 import { Notice } from "../shared/Notice";
-import { TextButton } from "../shared/TextButton";
 
 export function ChangePasswordScreen({ navigation }) {
   const { email, hasPassword } = useAuth().profile;
@@ -62,17 +61,12 @@ function ForgotPasswordButton({ email }) {
 
   return (
     <>
-      <TextButton
-        label="Forgot your current password?"
+      <FormLink
+        label={codeRequest.isPending ? "Sending a code…" : "Forgot your current password?"}
         disabled={codeRequest.isPending}
         onPress={sendCode}
-        style={styles.forgotButton}
       />
       <ErrorNotice error={codeRequest.error} onRetry={sendCode} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  forgotButton: { alignSelf: "flex-start" },
-});

@@ -50,7 +50,7 @@ export function DeleteAccountScreen() {
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: "Delete your account for good?",
-      message: `The account of ${email} and its data will be erased now.`,
+      message: `This erases your account, ${email}, right now.`,
       confirmLabel: "Delete",
       cancelLabel: "Keep account",
       destructive: true,

@@ -1,8 +1,8 @@
 import { useAuth } from "../../context/AuthContext";
 import { useConfirm } from "../../context/ConfirmContext";
 import { useSnackbar } from "../../context/SnackbarContext";
-import { useSignOutOtherDevices } from "../../hooks/useAccount";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { useSignOutOtherDevices } from "../../hooks/useSignOut";
 import { ConfirmEmailNotice } from "../auth/ConfirmEmailNotice";
 import { ErrorNotice } from "../shared/ErrorNotice";
 import { ListGroup } from "../shared/ListGroup";

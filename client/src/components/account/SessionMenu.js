@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useConfirm } from "../../context/ConfirmContext";
 import { useUnsentMessages } from "../../context/MessageQueueContext";
-import { useSignOut } from "../../hooks/useAccount";
+import { useSignOut } from "../../hooks/useSignOut";
 import { ListGroup } from "../shared/ListGroup";
 import { ListRow } from "../shared/ListRow";
 
@@ -29,12 +29,7 @@ export function SessionMenu() {
 
   return (
     <ListGroup>
-      <ListRow
-        icon="log-out"
-        title={signOut.isPending ? "Signing out…" : "Sign out"}
-        disabled={signOut.isPending}
-        onPress={confirmSignOut}
-      />
+      <ListRow icon="log-out" title="Sign out" onPress={confirmSignOut} />
       <ListRow
         icon="trash-2"
         title="Delete account"

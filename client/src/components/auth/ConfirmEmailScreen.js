@@ -1,13 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useAuth } from "../../context/AuthContext";
 import { useDevice } from "../../context/DeviceContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useConfirmEmail } from "../../hooks/useAccount";
 import { useMutationForm } from "../../hooks/useMutationForm";
 import { MutationFormScreen } from "../shared/MutationFormScreen";
-import { TextButton } from "../shared/TextButton";
 import { CodeField } from "./CodeField";
 import { CodeIntro } from "./CodeIntro";
+import { FormLink } from "./FormLink";
 import { ResendCodeButton } from "./ResendCodeButton";
 
 export function ConfirmEmailScreen({ navigation }) {
@@ -29,17 +29,12 @@ export function ConfirmEmailScreen({ navigation }) {
       <CodeField control={form.control} onComplete={form.submitForm} />
       <View>
         <ResendCodeButton email={email} form={form} />
-        <TextButton
+        <FormLink
           icon="edit-2"
           label="Fix a mistyped email"
           onPress={() => navigation.navigate("CorrectEmail")}
-          style={styles.correctionButton}
         />
       </View>
     </MutationFormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  correctionButton: { alignSelf: "flex-start" },
-});

@@ -20,7 +20,7 @@ export function CorrectEmailScreen({ navigation }) {
   return (
     <MutationFormScreen title="Fix your email" form={form} submitLabel="Save and send code">
       <StepIntro icon="edit-2" title="What's the right email?">
-        We will send a new code there, and you will use it to sign in from now on.
+        {"We'll send a new code there. You'll sign in with this email from now on."}
       </StepIntro>
       <EmailField
         control={form.control}

@@ -1,8 +1,7 @@
-import { StyleSheet } from "react-native";
 import { useMutationForm } from "../../hooks/useMutationForm";
 import { useCompleteSignIn, usePasswordSetup } from "../../hooks/useSignIn";
 import { MutationFormScreen } from "../shared/MutationFormScreen";
-import { TextButton } from "../shared/TextButton";
+import { FormLink } from "./FormLink";
 import { PasswordField } from "./PasswordField";
 import { RevocationIntro } from "./RevocationIntro";
 
@@ -20,16 +19,11 @@ export function PasswordSetupScreen({ session }) {
         label="New password"
         onSubmitEditing={form.submitForm}
       />
-      <TextButton
+      <FormLink
         label="Continue without a password"
         disabled={form.isPending}
         onPress={() => completeSignIn(session)}
-        style={styles.skipButton}
       />
     </MutationFormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  skipButton: { alignSelf: "flex-start" },
-});

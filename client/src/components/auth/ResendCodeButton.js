@@ -1,8 +1,7 @@
-import { StyleSheet } from "react-native";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useCodeRequest } from "../../hooks/useSignIn";
 import { ErrorNotice } from "../shared/ErrorNotice";
-import { TextButton } from "../shared/TextButton";
+import { FormLink } from "./FormLink";
 
 /** Mails a new code to `email`, and clears the cancelled one from `form`. */
 export function ResendCodeButton({ email, form }) {
@@ -23,18 +22,13 @@ export function ResendCodeButton({ email, form }) {
 
   return (
     <>
-      <TextButton
+      <FormLink
         icon="refresh-cw"
         label={codeRequest.isPending ? "Sending…" : "Send a new code"}
         disabled={codeRequest.isPending}
         onPress={resendCode}
-        style={styles.button}
       />
       <ErrorNotice error={codeRequest.error} onRetry={resendCode} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: "flex-start" },
-});

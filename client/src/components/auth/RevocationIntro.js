@@ -4,8 +4,8 @@ export function RevocationIntro() {
   return (
     <StepIntro icon="shield" title="We secured your account">
       This email was never confirmed, so someone else could have signed up with it. To be safe, we
-      removed the old password, signed out other devices, and erased any screening profile and check
-      documents.
+      signed out other devices, removed the old password and phone number, and erased any screening
+      profile and check documents.
     </StepIntro>
   );
 }

@@ -14,6 +14,7 @@ export function SignInForm({ form }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const codeRequest = useCodeRequest();
+  const pendingRouteName = codeRequest.isPending ? codeRequest.variables.nextRouteName : null;
 
   async function sendCode(nextRouteName) {
     // Unlike trigger alone, this hides the password error of an earlier submit.
@@ -43,7 +44,7 @@ export function SignInForm({ form }) {
         <View style={styles.passwordLabelRow}>
           <AppText variant="label">Password</AppText>
           <TextButton
-            label="Forgot password?"
+            label={pendingRouteName === "PasswordReset" ? "Sending a code…" : "Forgot password?"}
             disabled={!isOnline || codeRequest.isPending}
             onPress={() => sendCode("PasswordReset")}
           />
@@ -74,8 +75,8 @@ export function SignInForm({ form }) {
           variant="secondary"
           icon="mail"
           label="Email me a code"
-          busy={codeRequest.isPending}
-          disabled={!isOnline}
+          busy={pendingRouteName === "CodeSignIn"}
+          disabled={!isOnline || pendingRouteName === "PasswordReset"}
           onPress={() => sendCode("CodeSignIn")}
         />
       </View>

@@ -40,7 +40,7 @@ export function QueueCard({ item }) {
     <Card onPress={() => openReview(item.id, { fromQueue: true })} style={styles.card}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="subheading" numberOfLines={1}>
+        <AppText variant="subheading" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="bodySmall" color={colors.textSecondary} numberOfLines={2}>

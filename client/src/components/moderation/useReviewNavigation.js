@@ -3,10 +3,10 @@ import { useDevice } from "../../context/DeviceContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 
 const REVIEW_ROUTES = {
-  listing: { name: "ListingReview", idParam: "listingId" },
-  check: { name: "CheckReview", idParam: "checkId" },
-  report: { name: "ReportReview", idParam: "reportId" },
-  user: { name: "AccountReview", idParam: "userId" },
+  listing: { name: "ListingReview", idParameter: "listingId" },
+  check: { name: "CheckReview", idParameter: "checkId" },
+  report: { name: "ReportReview", idParameter: "reportId" },
+  user: { name: "AccountReview", idParameter: "userId" },
 };
 
 /** Navigation between the reviews of one `itemType`. */
@@ -15,14 +15,14 @@ export function useReviewNavigation(itemType) {
   const route = useRoute();
   const { playHaptic } = useDevice();
   const showSnackbar = useSnackbar();
-  const { name, idParam } = REVIEW_ROUTES[itemType];
+  const { name, idParameter } = REVIEW_ROUTES[itemType];
 
   function openReview(id, params) {
-    navigation.push(name, { [idParam]: id, ...params });
+    navigation.push(name, { [idParameter]: id, ...params });
   }
 
   function openNextItem(nextItemId) {
-    if (nextItemId) navigation.replace(name, { [idParam]: nextItemId, fromQueue: true });
+    if (nextItemId) navigation.replace(name, { [idParameter]: nextItemId, fromQueue: true });
     else navigation.goBack();
   }
 

@@ -40,7 +40,7 @@ function BlockedPersonCard({ person: { id, firstName, blockedAt } }) {
         <AppText variant="subheading" numberOfLines={1}>
           {firstName}
         </AppText>
-        <AppText variant="bodySmall" color={colors.textSecondary}>
+        <AppText variant="caption" color={colors.textSecondary}>
           Blocked {formatRelativeTime(blockedAt)}
         </AppText>
       </View>

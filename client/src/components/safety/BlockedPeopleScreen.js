@@ -11,7 +11,7 @@ export function BlockedPeopleScreen() {
   return (
     <Screen>
       <ScreenHeader title="Blocked people" />
-      <OfflineBanner message="Offline. You can unblock people once you're back." />
+      <OfflineBanner message="Offline. Reconnect to unblock someone." />
       {isSignedIn ? (
         <BlockedPeopleList />
       ) : (

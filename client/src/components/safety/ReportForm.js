@@ -54,7 +54,7 @@ export function ReportForm({ targetType, targetId, onSent }) {
           showCounter
         />
       </FormScrollView>
-      <StickyFooter note={!isOnline && "You're offline. You can send this once you're back."}>
+      <StickyFooter note={!isOnline && "Offline. Reconnect to send this report."}>
         <ErrorNotice error={creation.error} onRetry={sendReport} />
         <Button
           label="Send report"

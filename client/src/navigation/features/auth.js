@@ -2,6 +2,7 @@ import { CodeSignInScreen } from "../../components/auth/CodeSignInScreen";
 import { ConfirmEmailScreen } from "../../components/auth/ConfirmEmailScreen";
 import { CorrectEmailScreen } from "../../components/auth/CorrectEmailScreen";
 import { PasswordResetScreen } from "../../components/auth/PasswordResetScreen";
+import { TokenRevoker } from "../../components/auth/TokenRevoker";
 import { WelcomeScreen } from "../../components/auth/WelcomeScreen";
 
 /** @type {import("../routes").Feature} */
@@ -13,4 +14,5 @@ export const authFeature = {
     { name: "ConfirmEmail", component: ConfirmEmailScreen },
     { name: "CorrectEmail", component: CorrectEmailScreen },
   ],
+  Overlay: TokenRevoker,
 };

@@ -30,8 +30,11 @@ export async function resetPassword({ email, code, password }) {
   return response.data;
 }
 
-export async function signOut() {
-  await apiClient.post("/auth/logout");
+/** @param {string} token That of a session which has already ended on this device. */
+export async function revokeToken(token) {
+  await apiClient.post("/auth/logout", undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
 }
 
 export async function signOutOtherDevices() {
