@@ -8,6 +8,7 @@ async function openNotifications({ app }) {
 module.exports = [
   { name: "notifications", user: "seeker", run: openNotifications },
   { name: "notifications-empty", user: "new", run: openNotifications },
+  { name: "notifications-signed-out", user: "guest", run: ({ app }) => app.open("/notifications") },
   {
     name: "notifications-loading",
     user: "new",

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildErrorResponse } from "../../../test/apiStub";
 import { buildSession } from "../../../test/factories/accounts";
 import { fillInputs } from "../../../test/formInputs";
@@ -44,9 +44,11 @@ test("explains what was erased when the address was unconfirmed", async () => {
 
 test("returns a signed-in member to the Account tab", async () => {
   const session = buildSession();
+  let resolveReset;
+  const resetResponse = new Promise((resolve) => (resolveReset = resolve));
   await renderApp({
     profile: session.profile,
-    api: { "POST /auth/code/request": null, "POST /auth/password/reset": session },
+    api: { "POST /auth/code/request": null, "POST /auth/password/reset": resetResponse },
   });
   await pressControl(/^Account/, "tab");
   await pressControl("Password and devices");
@@ -55,6 +57,7 @@ test("returns a signed-in member to the Account tab", async () => {
   await fillInputs({ Code: "123456", "New password": "a new password" });
 
   await pressControl("Save password");
+  await act(async () => resolveReset(session));
 
   await screen.findByText("Password saved.");
   expect(await screen.findByRole("button", { name: "Edit profile" })).toBeOnTheScreen();
