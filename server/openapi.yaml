@@ -2183,7 +2183,7 @@ components:
         currentPassword: { type: string, minLength: 1 }
         newPassword: { $ref: "#/components/schemas/NewPassword" }
 
-    PlaceQuery: { type: string, minLength: 1, maxLength: 100 }
+    PlaceQuery: { type: string, maxLength: 100 }
 
     PlaceKind: { type: string, enum: [city, district, postal_code] }
 
@@ -2741,7 +2741,7 @@ components:
 
     Favourite:
       type: object
-      required: [listing, card, note, priceChange, createdAt]
+      required: [listing, card, note, priceChange, createdAt, listingId]
       additionalProperties: false
       properties:
         listingId: { $ref: "#/components/schemas/Id" }
@@ -2841,7 +2841,7 @@ components:
     BackgroundCheck:
       type: object
       additionalProperties: false
-      required: [id, status, consentAt, reviewedAt, note, documentType]
+      required: [id, status, consentAt, reviewedAt, note, documentType, userId]
       properties:
         userId: { $ref: "#/components/schemas/Id" }
         id: { $ref: "#/components/schemas/Id" }
