@@ -16,6 +16,22 @@ async function openBrowseAsGuest() {
   return app;
 }
 
+const getList = (app) => app.page.getByTestId("browse-list");
+const getScrollOffset = (app) => getList(app).evaluate((element) => element.scrollTop);
+
+/** Returns the scroll offset that it reached. */
+async function scrollToSecondPage(app) {
+  await getList(app).hover();
+  // Two steps, because the second page loads only once the end of the first is near.
+  for (const distance of [6000, 2200]) {
+    await app.page.mouse.wheel(0, distance);
+    await app.waitUntilIdle();
+  }
+  const scrollOffset = await getScrollOffset(app);
+  assert.ok(scrollOffset > 8000, `The list stopped at offset ${scrollOffset}`);
+  return scrollOffset;
+}
+
 test("a search by place, team size and amenity shows the server's matches", async () => {
   const filter = { city: "New York, NY", capacityMin: 8, amenities: "pet_friendly" };
   const { listingCount } = await environment.backend.api.get("/listings/summary", {
@@ -39,18 +55,20 @@ test("a search by place, team size and amenity shows the server's matches", asyn
 
 test("going back from a result keeps the scroll offset", async () => {
   const app = await openBrowseAsGuest();
-  const list = app.page.getByTestId("browse-list");
-  await list.hover();
-  // Two steps, because the second page loads only once the end of the first is near.
-  for (const distance of [6000, 2200]) {
-    await app.page.mouse.wheel(0, distance);
-    await app.waitUntilIdle();
-  }
-  const expectedOffset = await list.evaluate((element) => element.scrollTop);
+  const expectedOffset = await scrollToSecondPage(app);
 
-  await list.click({ position: { x: 100, y: 200 } });
+  await getList(app).click({ position: { x: 100, y: 200 } });
   await app.tap("Back");
 
-  assert.ok(expectedOffset > 8000);
-  assert.equal(await list.evaluate((element) => element.scrollTop), expectedOffset);
+  assert.equal(await getScrollOffset(app), expectedOffset);
+});
+
+test("returning from the map keeps the scroll offset", async () => {
+  const app = await openBrowseAsGuest();
+  const expectedOffset = await scrollToSecondPage(app);
+
+  await app.tap("Map");
+  await app.tap("List");
+
+  assert.equal(await getScrollOffset(app), expectedOffset);
 });
