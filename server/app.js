@@ -5,6 +5,7 @@ const { authenticateRequests } = require("./middleware/authenticateRequests");
 const { deleteUploads } = require("./middleware/deleteUploads");
 const { enforceContract } = require("./middleware/enforceContract");
 const { handleErrors } = require("./middleware/handleErrors");
+const { ignoreEmptyForm } = require("./middleware/ignoreEmptyForm");
 const { logRequests } = require("./middleware/logRequests");
 const { rejectInfiniteNumbers } = require("./middleware/rejectInfiniteNumbers");
 const { rejectUnstorableText } = require("./middleware/rejectUnstorableText");
@@ -41,7 +42,7 @@ function createApp(context, { validateResponses = false } = {}) {
   );
 
   app.use(authenticateRequests(context));
-  app.use(express.json(), express.urlencoded());
+  app.use(ignoreEmptyForm, express.json(), express.urlencoded());
   app.use(deleteUploads(context));
   app.use(enforceContract(context, { validateResponses }));
   app.use(rejectUnstorableText, rejectInfiniteNumbers);
