@@ -11,6 +11,7 @@ function serializeFavourite(favourite, now) {
   const isVerified = listing.status === "verified";
   const coverPath = listing.verifiedVersion.photos[0]?.path;
   return {
+    listingId: listing.id,
     listing: serializeListingReference(listing),
     card: isVerified ? serializeListingCard({ ...listing.get(), coverPath }, now) : null,
     note: favourite.note,

@@ -38,7 +38,7 @@ describe("saving", () => {
       .requestAs(seeker)
       .get(`/favourites?cursor=${firstPage.nextCursor}`);
 
-    const ids = [...firstPage.items, ...secondPage.items].map((item) => item.card.id);
+    const ids = [...firstPage.items, ...secondPage.items].map((item) => item.listingId);
     expect(ids).toEqual([newer.id, older.id]);
   });
 

@@ -25,7 +25,7 @@ const RANKED_CITIES_SQL = `
  * @returns {Promise<{city: string, lat: number, lng: number, listingCount: number}[]>}
  */
 async function listCities(context, { q, limit }) {
-  const candidates = q
+  const candidates = q?.trim()
     ? await findPlacesByName(context, q, NAME_MATCH_LIMIT)
     : await context.queryPrepared(DEFAULT_CITIES_SQL, [limit]);
   const cities = [...new Set(candidates.map((candidate) => candidate.city))];
