@@ -130,7 +130,7 @@ const TRIGGER_SQL = `
   FOR EACH ROW EXECUTE FUNCTION update_listing_search();
 `;
 
-const KEY_COLUMNS_BY_INDEX = {
+const LEADING_COLUMNS_BY_INDEX = {
   newest: ["first_verified_at", "id"],
   price: ["period_rank", "price", "id"],
   size: ["size_sqm", "id"],
@@ -140,20 +140,21 @@ const KEY_COLUMNS_BY_INDEX = {
   coordinates: ["lat", "lng"],
 };
 
-const COVERED_COLUMNS = [
-  ...["id", "first_verified_at", "lat", "lng", "location", "price", "size_sqm", "period_rank"],
-  ...["capacity", "available_from", "amenity_mask", "furnished", "type"],
+const TRAILING_COLUMNS = [
+  ...["lat", "lng", "price", "size_sqm", "first_verified_at", "id", "period_rank", "capacity"],
+  ...["available_from", "amenity_mask", "furnished"],
 ];
 
 // Each index covers every filter but the keywords, so a scan that rejects rows reads no table page.
-function buildCoveringIndexSql([name, keyColumns]) {
-  const includedColumns = COVERED_COLUMNS.filter((column) => !keyColumns.includes(column));
+// PostgreSQL tests key columns before it decodes a row, which is faster than testing included ones.
+function buildCoveringIndexSql([name, leadingColumns]) {
+  const keyColumns = [...new Set([...leadingColumns, ...TRAILING_COLUMNS])];
   return `CREATE INDEX listing_search_${name} ON listing_search (${keyColumns.join(", ")})
-    INCLUDE (${includedColumns.join(", ")});`;
+    INCLUDE (type, location);`;
 }
 
 const INDEXES_SQL = `
-  ${Object.entries(KEY_COLUMNS_BY_INDEX).map(buildCoveringIndexSql).join("\n")}
+  ${Object.entries(LEADING_COLUMNS_BY_INDEX).map(buildCoveringIndexSql).join("\n")}
   CREATE INDEX listing_search_keywords ON listing_search USING gin (city, keywords)
     WITH (fastupdate = off);
   CREATE INDEX listing_search_tile ON listing_search (to_tile_edge(lng), to_tile_edge(lat))

@@ -7,7 +7,7 @@ const { SORTS, buildPageSql } = require("./pageSql");
 
 const DEFAULT_PAGE_SIZE = apiDocument.components.parameters.Limit.schema.default;
 
-const RADIUS_STEPS_KM = [0.25, 1, 4, 16];
+const RADIUS_STEPS_KM = [0.5, 2, 8, 20];
 
 // A prepared statement reuses one plan for all values, and holds memory in every connection. It
 // suits only the few shapes for which one index is best in every city and around every center.
