@@ -11,7 +11,7 @@ export function MyListingsEmptyState({ q, status, onClearFilter }) {
       <EmptyState
         icon="briefcase"
         title="List your first space"
-        message="Add an office, a desk or a studio in a few minutes."
+        message="Add an office, a desk or a studio in minutes."
       >
         <TextButton
           icon="upload"
