@@ -44,7 +44,9 @@ async function seedListings(context, accounts, photoDirectory) {
   }
 
   const listingIds = { featured: {}, generated: [] };
-  for (const [name, listing] of Object.entries(FEATURED_LISTINGS)) {
+  // Covers rotate in creation order. The first featured and the first generated listing lead
+  // Browse, so they are created consecutively.
+  for (const [name, listing] of Object.entries(FEATURED_LISTINGS).reverse()) {
     listingIds.featured[name] = await seedListing(listing);
   }
   for (const listing of generateListings()) listingIds.generated.push(await seedListing(listing));
