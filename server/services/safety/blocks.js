@@ -19,7 +19,7 @@ function blockUser(context, viewer, userId) {
   const { Profile, UserBlock } = context.models;
 
   return runAccountRestriction(context, async (transaction) => {
-    // A request or message locks both of its parties, so none is created during this transaction.
+    // Creating a request locks both of its parties, so none is created during this transaction.
     await lockViewerProfile(context, viewer, transaction);
     const blockedUser = await Profile.findOne({
       where: { id: userId, deletedAt: null },
