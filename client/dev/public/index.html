@@ -17,6 +17,14 @@
       #root {
         display: flex;
       }
+      #root > iframe {
+        width: 390px;
+        height: min(844px, 100% - 32px);
+        margin: auto;
+        border: 0;
+        border-radius: 16px;
+        box-shadow: 0 4px 32px rgba(15, 23, 42, 0.3);
+      }
       * {
         scrollbar-width: none;
       }
