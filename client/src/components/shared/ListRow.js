@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would ignore the flexBasis of this only flexible child.
+  text: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKeyboardHeight } from "../../hooks/useKeyboardHeight";
 import { spacing } from "../../theme/theme";
@@ -13,8 +13,12 @@ import { StickyFooter } from "./StickyFooter";
  * Children render in a portal at the app root, outside any context that the screen provides.
  */
 export function Sheet({ visible, onClose, ...contentProps }) {
+  const insets = useSafeAreaInsets();
+  // Less than the full height: after a window resize, the library ignores a move to position 0.
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.md;
+
   return (
-    <SheetModal visible={visible} onClose={onClose}>
+    <SheetModal visible={visible} onClose={onClose} maxDynamicContentSize={maxHeight}>
       <SheetContent onClose={onClose} {...contentProps} />
     </SheetModal>
   );
