@@ -14,7 +14,7 @@ const { migrateDatabase } = require("../scripts/databaseMigration");
 const { startServer } = require("../server");
 const mailDeliveryJob = require("../services/cron/mailDeliveryJob");
 const { startJobs } = require("../services/cron/scheduler");
-const { createCachedEnvironment } = require("./templateCache");
+const { createTemporaryEnvironment } = require("./temporaryEnvironment");
 
 function sendToParent(message) {
   if (process.connected) process.send(message);
@@ -25,18 +25,13 @@ const ipcMailer = {
     sendToParent({ type: "mail", mail: { to, subject, text } }),
 };
 
-async function prepareDatabase(variables) {
-  await migrateDatabase(variables.DATABASE_URL);
-  if (!process.argv.includes("--seed")) return;
-  const config = loadConfig(variables);
-  const context = createContext({ config, logger: createLogger("error"), mailer: ipcMailer });
-  await seedDatabase(context, { photoDirectory: process.env.SEED_PHOTO_DIRECTORY });
-  await context.closeDatabase();
-}
-
 async function serveUntil(termination, variables) {
+  await migrateDatabase(variables.DATABASE_URL);
   const config = { ...loadConfig(variables), port: 0 };
   const context = createContext({ config, logger: createLogger("error"), mailer: ipcMailer });
+  if (process.argv.includes("--seed")) {
+    await seedDatabase(context, { photoDirectory: process.env.SEED_PHOTO_DIRECTORY });
+  }
 
   const server = await startServer(context, createPreviewApp(context));
   config.publicUrl = `http://127.0.0.1:${server.port}`;
@@ -57,10 +52,7 @@ runCommand(async () => {
   const termination = Promise.race(
     ["SIGTERM", "SIGINT", "disconnect"].map((name) => once(process, name)),
   );
-  const environment = await createCachedEnvironment(
-    process.argv.includes("--seed") ? `seed:${process.env.SEED_PHOTO_DIRECTORY}` : "",
-    prepareDatabase,
-  );
+  const environment = await createTemporaryEnvironment();
   try {
     await serveUntil(termination, environment.variables);
   } finally {
