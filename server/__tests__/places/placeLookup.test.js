@@ -56,7 +56,7 @@ describe("GET /places", () => {
     });
   });
 
-  test.each(["%", "_", "😀", "'; --", "loft for 8"])("finds nothing for %s", async (text) => {
+  test.each(["", "%", "_", "😀", "'; --", "loft for 8"])("finds nothing for %j", async (text) => {
     expect(await findLabels(text)).toEqual([]);
   });
 });
@@ -108,6 +108,10 @@ describe("GET /cities", () => {
       ["Portland, ME", 1],
       ["Portland, OR", 0],
     ]);
+  });
+
+  test.each(["", "  "])("ignores the blank text %j", async (q) => {
+    expect(await listCities({ q, limit: 1 })).toEqual([["New York, NY", 0]]);
   });
 
   test("finds a city by the name of its district", async () => {
