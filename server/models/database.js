@@ -66,12 +66,19 @@ function openDatabase(config, logger) {
   };
 }
 
+// Sequelize does not wrap an error of the statements with which it sets up a new connection.
+function isSetupInterrupted({ code, message }) {
+  return ["ECONNRESET", "EPIPE"].includes(code) || message === "Connection terminated unexpectedly";
+}
+
 /** Tells a lost or refused connection from a statement that PostgreSQL rejected. */
 function isDatabaseUnavailable(error) {
   if (error instanceof ConnectionError) return true;
-  if (!(error instanceof DatabaseError)) return false;
-  const isServerResponse = error.parent instanceof pg.DatabaseError;
-  return !isServerResponse || UNAVAILABLE_SQLSTATE_PATTERN.test(error.parent.code);
+  const driverError = error instanceof DatabaseError ? error.parent : error;
+  if (driverError instanceof pg.DatabaseError) {
+    return UNAVAILABLE_SQLSTATE_PATTERN.test(driverError.code);
+  }
+  return error instanceof DatabaseError || isSetupInterrupted(error);
 }
 
 module.exports = { openDatabase, isDatabaseUnavailable };
