@@ -1,4 +1,3 @@
-const { createHash } = require("node:crypto");
 const fs = require("node:fs");
 const pg = require("pg");
 const { ConnectionError, DatabaseError, DataTypes, Sequelize } = require("sequelize");
@@ -44,13 +43,15 @@ function openDatabase(config, logger) {
     dialectOptions: { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true },
   });
   const statementPool = createStatementPool(config, logger);
+  const statementNames = new Map();
 
   /**
    * Runs SQL with `$1` parameters as a prepared statement, outside any transaction.
    * `numeric` and `bigint` columns arrive as numbers, and `date` columns as YYYY-MM-DD.
    */
   async function queryPrepared(text, values) {
-    const name = createHash("sha1").update(text).digest("hex");
+    if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+    const name = statementNames.get(text);
     try {
       return (await statementPool.query({ name, text, values })).rows;
     } catch (error) {
