@@ -461,6 +461,7 @@ paths:
       tags: [Search]
       summary: Render the public web page of a verified listing
       security: [{}, { memberToken: [] }]
+      x-eov-allow-unknown-query-parameters: true
       parameters:
         - $ref: "#/components/parameters/Id"
       responses:
@@ -1827,6 +1828,7 @@ components:
     Cursor:
       name: cursor
       in: query
+      allowEmptyValue: true
       description: The nextCursor of the previous page
       schema: { type: string, maxLength: 512 }
     Limit:

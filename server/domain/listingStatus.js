@@ -6,7 +6,7 @@ const TRANSITIONS = {
   revise: { from: ["verified"], to: "pending" },
   verify: { from: ["pending"], to: "verified" },
   reject: { from: ["pending"], to: "rejected" },
-  takeDown: { from: ["verified", "pending"], to: "rejected" },
+  takeDown: { from: ["verified", "pending", "archived"], to: "rejected" },
   archive: { from: ["draft", "pending", "verified", "rejected"], to: "archived" },
 };
 

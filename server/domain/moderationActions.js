@@ -1,9 +1,9 @@
 const { ConflictError, ForbiddenError, ValidationError } = require("./errors");
 
-// An edit returns a listing to pending while its viewings continue, so that a takedown must still
-// be possible then.
+// Viewings continue after an edit or an archive, and restoring a suspended account republishes its
+// listings, so a takedown must still be possible in those states.
 function getListingActions({ status, verifiedVersion }) {
-  if (status === "verified") return ["take_down"];
+  if (status === "verified" || (status === "archived" && verifiedVersion)) return ["take_down"];
   if (status !== "pending") return [];
   return verifiedVersion ? ["verify", "reject", "take_down"] : ["verify", "reject"];
 }

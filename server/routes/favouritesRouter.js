@@ -11,11 +11,11 @@ const {
 
 function createFavouritesRouter(context) {
   const router = Router();
-  const serialize = (favourite) => serializeFavourite(favourite, context.clock.now());
+  const serializeItem = (favourite) => serializeFavourite(favourite, context.clock.now());
 
   router.get("/favourites", async (request, response) => {
     const page = await listFavourites(context, request.viewer, request.query);
-    response.json(serializePage(page, serialize));
+    response.json(serializePage(page, serializeItem));
   });
 
   router.get("/favourites/ids", async (request, response) => {
@@ -29,7 +29,7 @@ function createFavouritesRouter(context) {
 
   router.patch("/favourites/:listingId", async (request, response) => {
     const input = { listingId: request.params.listingId, note: request.body.note };
-    response.json(serialize(await setFavouriteNote(context, request.viewer, input)));
+    response.json(serializeItem(await setFavouriteNote(context, request.viewer, input)));
   });
 
   router.delete("/favourites/:listingId", async (request, response) => {

@@ -5,23 +5,26 @@ const { findColumnName, getFieldName } = require("../domain/spreadsheet/columns"
 const MAX_QUOTED_LENGTH = 60;
 
 function quoteCell(cell = "") {
-  if (isDate(cell)) return cell.toISOString().slice(0, 10);
+  if (isDate(cell)) return cell.toJSON()?.slice(0, 10) ?? "";
   return String(cell).slice(0, MAX_QUOTED_LENGTH).toWellFormed();
 }
 
-/** Finds the column that set `field`. Of two size columns, it is the last one with a value. */
-function findColumnIndex(field, headers, cells) {
-  const indexes = [...headers.keys()].filter((index) => {
-    const columnName = findColumnName(headers[index]);
-    return columnName && getFieldName(columnName) === field;
+function listKnownColumns(headers) {
+  return headers.flatMap((header, index) => {
+    const columnName = findColumnName(header);
+    return columnName ? [{ header, index, field: getFieldName(columnName) }] : [];
   });
-  return indexes.findLast((index) => cells[index] !== "") ?? indexes[0];
 }
 
-function serializeRowError({ field, code }, { rowNumber, cells }, headers) {
-  const columnIndex = findColumnIndex(field, headers, cells);
-  const column = headers[columnIndex] ?? null;
-  const value = quoteCell(cells[columnIndex]);
+/** Finds the column that set `field`. Of two size columns, it is the last one with a value. */
+function findColumn(field, columns, cells) {
+  const candidates = columns.filter((column) => column.field === field);
+  return candidates.findLast(({ index }) => cells[index] !== "") ?? candidates[0];
+}
+
+function serializeRowError({ field, code }, { rowNumber, cells }, columns) {
+  const { header: column = null, index } = findColumn(field, columns, cells) ?? {};
+  const value = quoteCell(cells[index]);
   const location = field ? `, column "${column ?? field}", value "${value}"` : "";
   return { field, column, value, code, message: `Row ${rowNumber}${location}: ${code}` };
 }
@@ -35,7 +38,7 @@ function serializeRowListing({ listing, content, plan }) {
   };
 }
 
-function serializeRow(row, headers) {
+function serializeRow(row, columns) {
   const isUpdate = row.action === "update";
   return {
     rowNumber: row.rowNumber,
@@ -43,13 +46,14 @@ function serializeRow(row, headers) {
     listing: serializeRowListing(row),
     changedFields: isUpdate ? Object.keys(row.plan.changes) : [],
     leavesBrowse: isUpdate && row.plan.leavesBrowse,
-    errors: row.errors.map((error) => serializeRowError(error, row, headers)),
+    errors: row.errors.map((error) => serializeRowError(error, row, columns)),
   };
 }
 
 function serializeImport({ table: { headers, ignoredSheets }, rows }) {
+  const columns = listKnownColumns(headers);
   return {
-    rows: rows.map((row) => serializeRow(row, headers)),
+    rows: rows.map((row) => serializeRow(row, columns)),
     ignoredColumns: headers.filter((header) => header && !findColumnName(header)),
     ignoredSheets,
   };

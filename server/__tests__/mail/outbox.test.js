@@ -10,6 +10,14 @@ function enqueueMailTo(member, subject, transaction) {
   return enqueueMail(server.context, { userId: member.id, message }, transaction);
 }
 
+function refuseNextRecipient() {
+  const error = Object.assign(new Error("Domain not found"), {
+    command: "RCPT TO",
+    responseCode: 450,
+  });
+  jest.spyOn(server.context.mailer, "sendMail").mockRejectedValueOnce(error);
+}
+
 async function attemptDeliveryDuringOutage() {
   server.smtp.isAvailable = false;
   await server.deliverMail();
@@ -74,4 +82,23 @@ test("sends no mail for a change that was rolled back", async () => {
   await transaction.rollback();
 
   expect(await server.deliverMail()).toEqual([]);
+});
+
+test("a temporarily refused address does not delay other recipients", async () => {
+  await enqueueMailTo(await createMember(server.context), "Refused");
+  await enqueueMailTo(await createMember(server.context), "Invitation");
+  refuseNextRecipient();
+
+  expect(await server.deliverMail()).toMatchObject([{ subject: "Invitation" }]);
+});
+
+test("drops a mail whose address is still refused after 300 attempts", async () => {
+  const { QueuedMail } = server.context.models;
+  await enqueueMailTo(await createMember(server.context), "Refused");
+  await QueuedMail.update({ attemptCount: 300 }, { where: {} });
+  refuseNextRecipient();
+
+  await server.deliverMail();
+
+  expect(await QueuedMail.count()).toBe(0);
 });

@@ -70,3 +70,21 @@ test("a blank reason is invalid", async () => {
 
   await takeDownListing(id, " ").expect(400);
 });
+
+test("archiving does not protect a listing from a takedown", async () => {
+  const { id } = await createListing(server.context, { status: "archived", wasVerified: true });
+
+  await takeDownListing(id).expect(200);
+});
+
+test("restoring an account does not republish a listing taken down during its suspension", async () => {
+  const listing = await createListing(server.context);
+  const accountPath = `/moderation/users/${listing.providerId}`;
+  await server.requestAs(moderator).post(`${accountPath}/suspend`).send({ reason: "Scam" });
+  await takeDownListing(listing.id).expect(200);
+
+  const response = await server.requestAs(moderator).post(`${accountPath}/restore`);
+
+  expect(response.ok).toBe(true);
+  expect(await listing.reload()).toMatchObject({ status: "rejected" });
+});

@@ -64,3 +64,10 @@ test("the mail's link leads to a page with the target's deep link", async () => 
 
   expect(page.text).toContain(`href="floorlark://viewings/${target.id}"`);
 });
+
+test("sends no saved search mail to a suspended account", async () => {
+  const member = await createMember(server.context, { suspendedAt: server.clock.now() });
+  await notifyMember(server.context, member, { category: "savedSearches" });
+
+  expect(await server.deliverMail()).toEqual([]);
+});

@@ -71,3 +71,11 @@ test.each([
 ])("has a label for every %s", (schemaName, labels) => {
   expect(new Set(Object.keys(labels))).toEqual(new Set(schemas[schemaName].enum));
 });
+
+test("a link with a tracking parameter opens the page", async () => {
+  const { id } = await createListing(server.context);
+
+  const response = await server.requestAsGuest().get(`/share/${id}?fbclid=abc`);
+
+  expect(response.status).toBe(200);
+});

@@ -63,9 +63,29 @@ test.each([
   ["UTF-16 text", Buffer.from("\uFEFFunit\tprice\n4A\t2400", "utf16le"), "not_utf8"],
   ["two columns for one field", Buffer.from("price,rent\n1,2"), "duplicate_column"],
   ["an unclosed quote", Buffer.from('unit,title\n4A,"Loft\n4B,Studio'), "unclosed_quote"],
+  ["201 columns", Buffer.from(`unit,price${",note".repeat(199)}`), "content_too_large"],
   ["a damaged workbook", Buffer.from("PK\x03\x04damaged"), "unreadable"],
 ])("names the cause for %s", async (description, content, expectedCode) => {
   const response = await importFile(content);
 
   expect(response).toMatchObject({ status: 400, body: { fields: { file: expectedCode } } });
+});
+
+test("a price cell of a million hyphens gets a row error", async () => {
+  const response = await importFile(Buffer.from(`unit,price\n4A,1${"-".repeat(1_000_000)}`));
+
+  expect(response.body.rows[0].errors).toMatchObject([{ code: "not_a_number" }]);
+});
+
+test("a date cell beyond the range of dates gets a row error", async () => {
+  const dateCell = { value: 2125551234, type: Number, format: "m/d/yyyy" };
+
+  const response = await importFile(
+    encodeXlsx([
+      ["unit", "available from"],
+      ["4A", dateCell],
+    ]),
+  );
+
+  expect(response.body.rows[0].errors).toMatchObject([{ code: "not_a_date" }]);
 });

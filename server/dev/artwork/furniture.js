@@ -119,11 +119,11 @@ function drawCabinet(x, z, { width, height = 0.7, color, topColor = PALETTE.whit
 }
 
 function drawRug(x, z, color) {
-  const inset = ([start, end], margin) => [start + margin, end - margin];
+  const shrinkRange = ([start, end], margin) => [start + margin, end - margin];
   return [
     drawPlane({ x, y: 0, z }, color, { rounding: 6 }),
-    drawPlane({ x: inset(x, 0.12), y: 0, z: inset(z, 0.12) }, shadeColor(color, 0.4)),
-    drawPlane({ x: inset(x, 0.17), y: 0, z: inset(z, 0.17) }, color),
+    drawPlane({ x: shrinkRange(x, 0.12), y: 0, z: shrinkRange(z, 0.12) }, shadeColor(color, 0.4)),
+    drawPlane({ x: shrinkRange(x, 0.17), y: 0, z: shrinkRange(z, 0.17) }, color),
   ];
 }
 

@@ -3,7 +3,7 @@ const { DateTime } = require("luxon");
 const { CellError } = require("./CellError");
 
 const SPREADSHEET_EPOCH = DateTime.utc(1899, 12, 30);
-const TIME_SUFFIX_PATTERN = /[T\s]\d{1,2}:\d{2}.*$/;
+const TIME_SUFFIX_PATTERN = /[T\s]\d{1,2}:\d{2}.*/s;
 const NUMERIC_DATE_PATTERN = /^(\d{1,2})([/.-])(\d{1,2})\2(\d{4}|\d{2})$/;
 const UNAMBIGUOUS_FORMATS = [
   ...["yyyy-M-d", "yyyy/M/d", "yyyyMMdd"],

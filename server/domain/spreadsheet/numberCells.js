@@ -19,7 +19,7 @@ const TERM_UNITS = new Map([
 ]);
 
 const EXPONENT_PATTERN = /^\d(\.\d+)?E[+-]?\d{1,2}$/i;
-const RANGE_PATTERN = /\d\D*(?:[-–—]|\bto\b)\D*\d/i;
+const RANGE_PATTERN = /\d(?=\D*\d)\D*(?:[-–—]|\bto\b)/i;
 const QUANTITY_PATTERN = /^([+-]?\d(?:[\d.,'’ ]*\d)?) *([/\p{L}].*)?$/u;
 
 /** Reads digits with grouping and a decimal mark in either convention. */

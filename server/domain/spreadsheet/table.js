@@ -10,6 +10,8 @@ const { findColumnName } = require("./columns");
 /** A title or notes may precede the header, within this many rows. */
 const HEADER_SEARCH_ROW_COUNT = 25;
 const MIN_KNOWN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 200;
+const MAX_CHARACTER_COUNT = 10_000_000;
 /** What decoding leaves in place of bytes that are not UTF-8. */
 const REPLACEMENT_CHARACTER = "\uFFFD";
 
@@ -43,6 +45,19 @@ function assertDistinctColumns(headers) {
     throw createFileError(
       "duplicate_column",
       `Column "${headers[duplicateIndex]}" repeats an earlier column`,
+    );
+  }
+}
+
+// A workbook stores a repeated string once, so its size does not bound the text of its cells.
+function assertBoundedContent(records) {
+  const isOversized =
+    records.some((cells) => cells.length > MAX_COLUMN_COUNT) ||
+    records.flat().reduce((count, cell) => count + String(cell).length, 0) > MAX_CHARACTER_COUNT;
+  if (isOversized) {
+    throw createFileError(
+      "content_too_large",
+      `file has over ${MAX_COLUMN_COUNT} columns or ${MAX_CHARACTER_COUNT} characters`,
     );
   }
 }
@@ -85,6 +100,7 @@ function extractTable(sheets, maxRowCount) {
       `file has ${rows.length} rows, and the maximum is ${maxRowCount}`,
     );
   }
+  assertBoundedContent([headers, ...rows.map(({ cells }) => cells)]);
 
   const otherSheets = sheets.filter((other) => other !== sheet && other.records.some(hasContent));
   return { headers, rows, ignoredSheets: otherSheets.map(({ name }) => name) };

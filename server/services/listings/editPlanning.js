@@ -53,7 +53,7 @@ async function planPhotos({ models }, { providerId, listing, photoIds }, transac
     lock: transaction && { level: transaction.LOCK.KEY_SHARE, of: models.ListingPhoto },
     transaction,
   });
-  const photos = photoIds.map((id) => rows.find((row) => row.id === id));
+  const photos = photoIds.map((id) => rows.find((row) => row.id === id.toLowerCase()));
   if (photos.includes(undefined)) {
     return { photos: null, fieldErrors: { photoIds: "unknown_photo" } };
   }

@@ -21,7 +21,7 @@ async function changeOwnListings(context, { viewer, listingIds, changeListing },
 
   const succeededIds = [];
   const failures = listingIds
-    .filter((listingId) => !foundIds.has(listingId))
+    .filter((listingId) => !foundIds.has(listingId.toLowerCase()))
     .map((listingId) => ({ listingId, code: "not_found" }));
   for (const listing of listings) {
     try {

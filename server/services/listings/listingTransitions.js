@@ -67,7 +67,7 @@ async function rejectListing({ clock }, listing, rejectReason, transaction) {
 }
 
 /**
- * Rejects a verified or pending listing. The caller cancels its viewings.
+ * Rejects a verified, pending or archived listing. The caller cancels its viewings.
  * @param {Context} context
  * @param {Listing} listing
  * @param {string} rejectReason

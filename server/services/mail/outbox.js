@@ -6,6 +6,8 @@ const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 // Lower permanent SMTP codes report a protocol or authentication failure, which affects all mail.
 const MIN_REJECTION_CODE = 550;
+// About two days. A mistyped domain is refused as a temporary failure, and never recovers.
+const MAX_REFUSED_ATTEMPT_COUNT = 300;
 
 // A recipient's mail goes out in order, so that a cancellation never precedes its invitation.
 const IS_FIRST_FOR_RECIPIENT = literal(`NOT EXISTS (
@@ -28,17 +30,22 @@ async function enqueueMail(context, { userId, actorId, message }, transaction) {
   );
 }
 
+function isRecipientError(error) {
+  return error.command === "RCPT TO";
+}
+
 /**
  * Tells whether the SMTP server permanently refused the recipient's address.
  * @param {Error} error
  * @returns {boolean}
  */
 function isRecipientRejected(error) {
-  return error.command === "RCPT TO" && error.responseCode >= MIN_REJECTION_CODE;
+  return isRecipientError(error) && error.responseCode >= MIN_REJECTION_CODE;
 }
 
 // Retrying such a mail would block all of its recipient's later mail.
-function isUndeliverable(error) {
+function isUndeliverable(mail, error) {
+  if (isRecipientError(error) && mail.attemptCount >= MAX_REFUSED_ATTEMPT_COUNT) return true;
   const isContentRejected = error.command === "DATA" && error.responseCode >= MIN_REJECTION_CODE;
   return isContentRejected || isRecipientRejected(error);
 }
@@ -69,9 +76,10 @@ async function deliverNextMail(context, transaction) {
     await sendQueuedMessage(context, mail.message);
   } catch (error) {
     context.logger.warn({ error, mailId: mail.id }, "Sending a queued mail failed");
-    if (!isUndeliverable(error)) {
+    if (!isUndeliverable(mail, error)) {
       await scheduleRetry(context, mail, transaction);
-      return false;
+      // One refused address says nothing about the next mail.
+      return isRecipientError(error);
     }
   }
   await mail.destroy({ transaction });

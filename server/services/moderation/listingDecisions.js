@@ -99,6 +99,10 @@ function enforceTakedown(context, viewer, input) {
     assertModerationAction(viewer, "listing", listing, "take_down");
 
     await takeDownListing(context, listing, reason, transaction);
+    await context.models.SuspendedListing.destroy({
+      where: { listingId: listing.id },
+      transaction,
+    });
     await cancelOpenViewings(
       context,
       { where: { listingId: listing.id }, reason: TAKEDOWN_CANCEL_REASON, includeAccepted: true },

@@ -64,7 +64,7 @@ function suspendAccount(context, viewer, input) {
     const where = { [Op.or]: [{ seekerId: id }, { providerId: id }] };
 
     await profile.update({ suspendedAt: context.clock.now() }, { transaction });
-    await revokeTokens(context, { userId: id }, transaction);
+    await revokeTokens(context, { userId: profile.id }, transaction);
     await hideListings(context, id, transaction);
     await cancelOpenViewings(
       context,

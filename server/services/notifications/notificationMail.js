@@ -15,6 +15,8 @@ const { enqueueMail } = require("../mail/outbox");
  */
 
 function acceptsMail(profile, category) {
+  // A suspension cancels viewings, and their calendar invitations must still be withdrawn.
+  if (profile.suspendedAt && category !== "viewings") return false;
   return (
     Boolean(profile.email && profile.emailConfirmedAt) && profile.notificationSettings[category]
   );
