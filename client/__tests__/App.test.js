@@ -1,4 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { createAccountStorage } from "../src/services/storage/accountStorage";
+import { DEFAULT_SEARCH } from "../src/utils/searchFilter/searchState";
 import { buildErrorResponse } from "../test/apiStub";
 import { buildSession } from "../test/factories/accounts";
 import { buildListing, buildListingCard } from "../test/factories/listings";
@@ -90,4 +93,29 @@ test("a tab keeps its selected segment while another tab is open", async () => {
   await pressControl("Saved", "tab");
 
   expect(screen.getByRole("tab", { name: "Searches", selected: true })).toBeOnTheScreen();
+});
+
+test("a guest's search is stored for the account at sign-in", async () => {
+  const session = buildSession();
+  await renderApp({ profile: null, api: { ...LISTINGS_ROUTE, "POST /auth/login": session } });
+
+  await pressControl("Save");
+  await fillInputs({ Email: "maya@example.com", Password: "a long password" });
+  await pressControl("Sign in");
+
+  const storage = createAccountStorage(session.profile.id);
+  await waitFor(async () => expect(await storage.readItem("browseSearch")).toEqual(DEFAULT_SEARCH));
+});
+
+test("a link opened over Welcome is still open after sign-in", async () => {
+  await renderApp({ isFirstLaunch: true, api: { "POST /auth/login": buildSession() } });
+  await screen.findByText(WELCOME_TEXT);
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  await act(async () => handleUrl({ url: "floorlark://screening" }));
+
+  await pressControl("Sign in");
+  await fillInputs({ Email: "maya@example.com", Password: "a long password" });
+  await pressControl("Sign in");
+
+  expect(await screen.findByRole("heading", { name: "Screening profile" })).toBeOnTheScreen();
 });

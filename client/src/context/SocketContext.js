@@ -45,7 +45,10 @@ export function useSocketConnection() {
   return useContext(SocketContext);
 }
 
-/** Calls `handler(payload)` for each server event of `type`. `handler` need not be memoized. */
+/**
+ * Calls `handler(payload)` for each server event of `type`. `handler` need not be memoized. Do not
+ * call it from a `memo` component, where React 19.2 keeps an effect event's first handler.
+ */
 export function useSocketEvent(type, handler) {
   useConnectionEvent(useSocketConnection(), type, handler);
 }

@@ -10,6 +10,7 @@ import {
   signInWithPassword,
   signUp,
 } from "../services/api/authApi";
+import { useTransferGuestSearch } from "./useBrowseSearch";
 import { useWelcomeExit } from "./useWelcomeExit";
 
 /** Returns the function that starts a session and leaves the sign-in screens. */
@@ -17,10 +18,12 @@ export function useCompleteSignIn() {
   const navigation = useNavigation();
   const { startSession } = useAuth();
   const { finishSignIn } = useWelcomeExit();
+  const transferGuestSearch = useTransferGuestSearch();
   const showSnackbar = useSnackbar();
 
   return async function completeSignIn({ token, profile }) {
     await startSession({ token, profile });
+    transferGuestSearch(profile.id);
     finishSignIn();
     if (!profile.emailConfirmed) {
       showSnackbar("Check your inbox to confirm your email.", {

@@ -12,7 +12,11 @@ export function useStoredValue(key, defaultValue) {
 
   const { data: value } = useQuery({
     queryKey: ["storedValue", key],
-    queryFn: async () => (await storage.readItem(key)) ?? defaultValue,
+    async queryFn({ queryKey }) {
+      const storedValue = await storage.readItem(key);
+      // A value that was set during the read is newer.
+      return queryClient.getQueryData(queryKey) ?? storedValue ?? defaultValue;
+    },
     staleTime: "static",
     networkMode: "always",
   });

@@ -2,14 +2,15 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useAuth } from "../context/AuthContext";
 
+// A link opened over Welcome can lead to a second Welcome, and its screen must survive the sign-in.
 function getRoutesAfterExit(routes) {
-  const welcomeIndex = routes.findIndex((route) => route.name === "Welcome");
-  if (welcomeIndex > 0) return routes.slice(0, welcomeIndex);
-  // A signed-in member who resets a password came from the tabs, which keep their state.
-  return [routes.find((route) => route.name === "Tabs") ?? { name: "Tabs" }];
+  const welcomeIndex = routes.findLastIndex(({ name }) => name === "Welcome");
+  const tabsRoute = routes.find(({ name }) => name === "Tabs") ?? { name: "Tabs" };
+  const lowerRoutes = routes.slice(0, Math.max(welcomeIndex, 0));
+  return [tabsRoute, ...lowerRoutes.filter(({ name }) => name !== "Tabs" && name !== "Welcome")];
 }
 
-/** Removes Welcome and every route above it; when nothing is below, the tabs replace them. */
+/** Removes Welcome and every route above it, and leaves the tabs at the bottom. */
 function createExitAction(state) {
   const routes = getRoutesAfterExit(state.routes);
   return CommonActions.reset({ index: routes.length - 1, routes });

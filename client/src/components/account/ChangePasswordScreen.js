@@ -3,6 +3,7 @@ import { useAuth } from "../../context/AuthContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useChangePassword } from "../../hooks/useAccount";
 import { useMutationForm } from "../../hooks/useMutationForm";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import { useCodeRequest } from "../../hooks/useSignIn";
 import { FormLink } from "../auth/FormLink";
 import { PasswordField } from "../auth/PasswordField";
@@ -10,14 +11,15 @@ import { ErrorNotice } from "../shared/ErrorNotice";
 import { MutationFormScreen } from "../shared/MutationFormScreen";
 import { Notice } from "../shared/Notice";
 
-export function ChangePasswordScreen({ navigation }) {
+export function ChangePasswordScreen() {
+  const { closeScreen } = useScreenExit();
   const { email, hasPassword } = useAuth().profile;
   const showSnackbar = useSnackbar();
   const form = useMutationForm(useChangePassword(), {
     defaultValues: hasPassword ? { currentPassword: "", newPassword: "" } : { newPassword: "" },
     onSuccess() {
       showSnackbar("Password saved.");
-      navigation.goBack();
+      closeScreen();
     },
   });
 

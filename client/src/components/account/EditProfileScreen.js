@@ -2,6 +2,7 @@ import { useAuth } from "../../context/AuthContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useUpdateAccount } from "../../hooks/useAccount";
 import { useMutationForm } from "../../hooks/useMutationForm";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import { useUnsavedChangesPrompt } from "../../hooks/useUnsavedChangesPrompt";
 import { LIMITS } from "../../services/api/constants";
 import { NameField } from "../auth/NameField";
@@ -10,19 +11,20 @@ import { FormField } from "../shared/FormField";
 import { MutationFormScreen } from "../shared/MutationFormScreen";
 import { SwitchRow } from "../shared/SwitchRow";
 
-export function EditProfileScreen({ navigation }) {
+export function EditProfileScreen() {
+  const { closeScreen } = useScreenExit();
   const { displayName, formattedPhone, showPhone } = useAuth().profile;
   const showSnackbar = useSnackbar();
   const form = useMutationForm(useUpdateAccount(), {
     defaultValues: { displayName, phone: formattedPhone ?? "", showPhone },
-    onSuccess: closeScreen,
+    onSuccess: finishEditing,
   });
   const allowLeaving = useUnsavedChangesPrompt(form.formState.isDirty);
 
-  function closeScreen() {
+  function finishEditing() {
     showSnackbar("Profile saved.");
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

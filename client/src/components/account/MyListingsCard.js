@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { useSocketEvent } from "../../context/SocketContext";
 import { useMyListingCounts } from "../../hooks/useMyListings";
 import { colors, radius, spacing } from "../../theme/theme";
 import { describeListingCounts } from "../../utils/describeListingCounts";
@@ -11,10 +10,7 @@ import { Touchable } from "../shared/Touchable";
 
 export function MyListingsCard() {
   const navigation = useNavigation();
-  const { data: counts, refetch } = useMyListingCounts();
-  useSocketEvent("notification.new", ({ category }) => {
-    if (category === "listings") refetch();
-  });
+  const { data: counts } = useMyListingCounts();
   const summary = counts ? describeListingCounts(counts) : "The spaces you offer";
 
   return (

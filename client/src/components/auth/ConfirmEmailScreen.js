@@ -4,6 +4,7 @@ import { useDevice } from "../../context/DeviceContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useConfirmEmail } from "../../hooks/useAccount";
 import { useMutationForm } from "../../hooks/useMutationForm";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import { MutationFormScreen } from "../shared/MutationFormScreen";
 import { CodeField } from "./CodeField";
 import { CodeIntro } from "./CodeIntro";
@@ -11,6 +12,7 @@ import { FormLink } from "./FormLink";
 import { ResendCodeButton } from "./ResendCodeButton";
 
 export function ConfirmEmailScreen({ navigation }) {
+  const { closeScreen } = useScreenExit();
   const { email } = useAuth().profile;
   const { playHaptic } = useDevice();
   const showSnackbar = useSnackbar();
@@ -19,7 +21,7 @@ export function ConfirmEmailScreen({ navigation }) {
     onSuccess() {
       playHaptic("success");
       showSnackbar("Email confirmed.");
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -2,18 +2,20 @@ import { useAuth } from "../../context/AuthContext";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useCorrectEmail } from "../../hooks/useAccount";
 import { useMutationForm } from "../../hooks/useMutationForm";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import { MutationFormScreen } from "../shared/MutationFormScreen";
 import { EmailField } from "./EmailField";
 import { StepIntro } from "./StepIntro";
 
-export function CorrectEmailScreen({ navigation }) {
+export function CorrectEmailScreen() {
+  const { closeScreen } = useScreenExit();
   const { profile } = useAuth();
   const showSnackbar = useSnackbar();
   const form = useMutationForm(useCorrectEmail(), {
     defaultValues: { email: profile.email },
     onSuccess() {
       showSnackbar("Email updated. A new code is on its way.");
-      navigation.goBack();
+      closeScreen();
     },
   });
 

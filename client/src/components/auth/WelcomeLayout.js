@@ -22,7 +22,9 @@ export function WelcomeLayout({ children }) {
   const insets = useSafeAreaInsets();
   const marginTop = Math.max(0, useWindowDimensions().height - CONTENT_HEIGHT) * TOP_MARGIN_SHARE;
   const { continueAsGuest } = useWelcomeExit();
-  const isAboveAnotherScreen = useNavigationState((state) => state.routes[0].name !== "Welcome");
+  const isAboveAnotherScreen = useNavigationState(
+    (state) => state.routes.findLastIndex(({ name }) => name === "Welcome") > 0,
+  );
 
   return (
     <Screen statusBarStyle="light">

@@ -9,6 +9,7 @@ import { ChatOfflineBanner } from "./ChatOfflineBanner";
 import { Composer } from "./Composer";
 import { NewThreadState } from "./NewThreadState";
 import { ThreadMessages } from "./ThreadMessages";
+import { useMessageAnnouncements } from "./useMessageAnnouncements";
 
 /** A loaded thread's messages and composer, kept above the keyboard. */
 export function ThreadContent({ target, thread, unsentMessages }) {
@@ -16,6 +17,7 @@ export function ThreadContent({ target, thread, unsentMessages }) {
   const listRef = useRef(null);
   const [draft, setDraft] = useMessageDraft(thread);
   const sendMessage = useSendMessage(target, thread);
+  useMessageAnnouncements(thread);
   const isEmpty =
     thread.conversationId === null && thread.viewingRequest === null && unsentMessages.length === 0;
 

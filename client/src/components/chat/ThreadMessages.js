@@ -1,6 +1,4 @@
 import { memo } from "react";
-import { AccessibilityInfo } from "react-native";
-import { useSocketEvent } from "../../context/SocketContext";
 import { useMessages, useReadReceipts } from "../../hooks/useMessages";
 import { flattenPages } from "../../utils/pagination";
 import { QueryContent } from "../shared/QueryContent";
@@ -12,7 +10,6 @@ import { ThreadSkeleton } from "./ThreadSkeleton";
 export const ThreadMessages = memo(function ThreadMessages({ listRef, thread, unsentMessages }) {
   const historyQuery = useMessages(thread.conversationId);
   useReadReceipts(thread, historyQuery.data);
-  useMessageAnnouncements(thread);
 
   const rows = buildThreadRows({
     thread,
@@ -27,11 +24,3 @@ export const ThreadMessages = memo(function ThreadMessages({ listRef, thread, un
   }
   return <MessageList listRef={listRef} thread={thread} rows={rows} historyQuery={historyQuery} />;
 });
-
-function useMessageAnnouncements({ conversationId, otherParty }) {
-  useSocketEvent("message.new", (message) => {
-    if (message.conversationId === conversationId && message.senderId === otherParty.id) {
-      AccessibilityInfo.announceForAccessibility(`${otherParty.firstName}: ${message.body}`);
-    }
-  });
-}

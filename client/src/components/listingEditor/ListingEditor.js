@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useDevice } from "../../context/DeviceContext";
 import { useSnackbar } from "../../context/SnackbarContext";
@@ -6,6 +5,7 @@ import { useEditedListing } from "../../hooks/useEditedListing";
 import { useEditorBackup } from "../../hooks/useEditorBackup";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useListingForm } from "../../hooks/useListingForm";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import { findInvalidStep } from "../../services/listingForm/formSteps";
 import { toFormErrors } from "../../services/listingForm/formValidation";
 import { findChangedValues } from "../../services/listingForm/formValues";
@@ -22,7 +22,7 @@ import { UnsavedChangesMenu } from "./UnsavedChangesMenu";
 const SAVE_MESSAGES = { draft: "Draft saved", pending: "Submitted for review" };
 
 export function ListingEditor({ title, initialListing, backup }) {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const showSnackbar = useSnackbar();
   const { playHaptic } = useDevice();
   const isOnline = useIsOnline();
@@ -53,7 +53,7 @@ export function ListingEditor({ title, initialListing, backup }) {
     deleteBackup();
     playHaptic("success");
     showSnackbar(SAVE_MESSAGES[savedListing.status] ?? "Changes saved");
-    navigation.goBack();
+    closeScreen();
   }
 
   function saveListing({ shouldSubmit }) {

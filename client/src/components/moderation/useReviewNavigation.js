@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useDevice } from "../../context/DeviceContext";
 import { useSnackbar } from "../../context/SnackbarContext";
+import { useScreenExit } from "../../hooks/useScreenExit";
 
 const REVIEW_ROUTES = {
   listing: { name: "ListingReview", idParameter: "listingId" },
@@ -12,6 +13,7 @@ const REVIEW_ROUTES = {
 /** Navigation between the reviews of one `itemType`. */
 export function useReviewNavigation(itemType) {
   const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const route = useRoute();
   const { playHaptic } = useDevice();
   const showSnackbar = useSnackbar();
@@ -22,8 +24,8 @@ export function useReviewNavigation(itemType) {
   }
 
   function openNextItem(nextItemId) {
-    if (nextItemId) navigation.replace(name, { [idParameter]: nextItemId, fromQueue: true });
-    else navigation.goBack();
+    if (nextItemId) replaceScreen(name, { [idParameter]: nextItemId, fromQueue: true });
+    else closeScreen();
   }
 
   // A review that was opened as evidence for another one stays open after a decision.

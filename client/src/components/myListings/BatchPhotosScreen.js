@@ -3,6 +3,7 @@ import { useSnackbar } from "../../context/SnackbarContext";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useReplaceBatchPhotos } from "../../hooks/useMyListings";
 import { usePhotoUploads } from "../../hooks/usePhotoUploads";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import { useUnsavedChangesPrompt } from "../../hooks/useUnsavedChangesPrompt";
 import { colors } from "../../theme/theme";
 import { getFieldErrorMessage } from "../../utils/errorMessages/getErrorMessage";
@@ -15,7 +16,8 @@ import { Notice } from "../shared/Notice";
 import { ScreenHeader } from "../shared/ScreenHeader";
 
 /** Gives the listings in the `listingIds` param the same photos. */
-export function BatchPhotosScreen({ route, navigation }) {
+export function BatchPhotosScreen({ route }) {
+  const { closeScreen } = useScreenExit();
   const { listingIds, verifiedCount } = route.params;
   const { formatCount } = useFormatters();
   const showSnackbar = useSnackbar();
@@ -38,7 +40,7 @@ export function BatchPhotosScreen({ route, navigation }) {
       if (succeededIds.length === 0) return;
       showSnackbar(`Photos applied to ${formatCount(succeededIds.length, "listing")}`);
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     }
     replaceMutation.mutate(
       { listingIds, photoIds: photos.map((photo) => photo.id) },

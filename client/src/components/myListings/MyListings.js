@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { useSocketEvent } from "../../context/SocketContext";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useListingSelection } from "../../hooks/useListingSelection";
 import { useMyListingCounts, useMyListings } from "../../hooks/useMyListings";
@@ -28,7 +27,6 @@ export function MyListings({ initialSelectedIds, status, onStatusChange }) {
   const openMenu = useCallback((listing) => setMenu({ listing, isOpen: true }), []);
 
   const refetchListings = () => Promise.all([listQuery.refetch(), countsQuery.refetch()]);
-  useSocketEvent("notification.new", refetchListings);
 
   function clearFilter() {
     setSearchText("");

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useSocketEvent } from "../../context/SocketContext";
+import { useInvalidateListings } from "../../hooks/useMyListings";
 import { useOpenNotification, useRefreshNotifications } from "../../hooks/useNotifications";
 import { NotificationBanner } from "./NotificationBanner";
 
@@ -10,10 +11,12 @@ export function NotificationOverlay() {
   const [notification, setNotification] = useState(null);
   const openNotification = useOpenNotification();
   const refreshNotifications = useRefreshNotifications();
+  const invalidateListings = useInvalidateListings();
 
   useSocketEvent("notification.new", (newNotification) => {
     setNotification(newNotification);
     refreshNotifications();
+    if (newNotification.category === "listings") invalidateListings();
   });
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useMutationForm } from "../../hooks/useMutationForm";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import { useSubmitCheck } from "../../hooks/useScreening";
 import { useUnsavedChangesPrompt } from "../../hooks/useUnsavedChangesPrompt";
 import { LIMITS } from "../../services/api/constants";
@@ -16,7 +17,8 @@ import { DOCUMENT_RULES, DocumentField } from "./DocumentField";
 
 const CONSENT_RULES = { required: "We need your consent to review the document." };
 
-export function BackgroundCheckScreen({ navigation }) {
+export function BackgroundCheckScreen() {
+  const { closeScreen } = useScreenExit();
   const showSnackbar = useSnackbar();
   const form = useMutationForm(useSubmitCheck(), {
     defaultValues: { document: null, consent: false },
@@ -28,7 +30,7 @@ export function BackgroundCheckScreen({ navigation }) {
   function handleSuccess() {
     allowLeaving();
     showSnackbar("Sent. We'll let you know the result.");
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useSnackbar } from "../../context/SnackbarContext";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useMutationForm } from "../../hooks/useMutationForm";
+import { useScreenExit } from "../../hooks/useScreenExit";
 import { useSaveScreeningProfile } from "../../hooks/useScreening";
 import { useUnsavedChangesPrompt } from "../../hooks/useUnsavedChangesPrompt";
 import { ConfirmEmailNotice } from "../auth/ConfirmEmailNotice";
@@ -33,7 +33,7 @@ function getFormValues(screening) {
 }
 
 export function ScreeningForm({ screening, isRequired }) {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
   const saving = useSaveScreeningProfile();
@@ -46,7 +46,7 @@ export function ScreeningForm({ screening, isRequired }) {
   function handleSuccess(savedScreening) {
     if (isRequired) {
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
       return;
     }
     reset(getFormValues(savedScreening));

@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { useDevice } from "../../../context/DeviceContext";
 import { useFormatters } from "../../../context/FormattersContext";
 import { useSnackbar } from "../../../context/SnackbarContext";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useMutationForm } from "../../../hooks/useMutationForm";
+import { useScreenExit } from "../../../hooks/useScreenExit";
 import { useUnsavedChangesPrompt } from "../../../hooks/useUnsavedChangesPrompt";
 import { LIMITS } from "../../../services/api/constants";
 import { createTextRules } from "../../../utils/formRules";
@@ -27,7 +27,7 @@ const MESSAGE_RULES = createTextRules(MESSAGE_LIMITS);
 
 /** `creation` is the `useCreateViewing` mutation. */
 export function ViewingRequestForm({ listing, screening, creation }) {
-  const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
   const { playHaptic } = useDevice();
@@ -45,10 +45,10 @@ export function ViewingRequestForm({ listing, screening, creation }) {
     if (isCreated) {
       playHaptic("success");
       showSnackbar(`Request sent. We'll tell you when ${providerName} replies.`);
-      navigation.goBack();
+      closeScreen();
     } else {
       showSnackbar("You already have a request for this space.");
-      navigation.replace("ViewingRequest", { requestId: viewing.id });
+      replaceScreen("ViewingRequest", { requestId: viewing.id });
     }
   }
 
