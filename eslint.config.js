@@ -34,7 +34,8 @@ module.exports = defineConfig([
     rules: {
       curly: ["error", "multi-line"],
       "prefer-const": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // The rule rebuilds its SCC graph for each file, which costs more than it saves.
+      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }],
     },
   },

@@ -6,8 +6,9 @@
  */
 function isStorableText(value) {
   if (typeof value === "string") return !value.includes("\0") && value.isWellFormed();
-  if (value !== null && typeof value === "object")
-    {return Object.values(value).every(isStorableText);}
+  if (value !== null && typeof value === "object") {
+    return Object.values(value).every(isStorableText);
+  }
   return true;
 }
 

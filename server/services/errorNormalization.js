@@ -17,8 +17,9 @@ function convertError(error) {
  */
 function normalizeError(context, error) {
   const applicationError = convertError(error);
-  if (applicationError.status >= 500)
-    {context.logger.error({ error, code: applicationError.code }, applicationError.message);}
+  if (applicationError.status >= 500) {
+    context.logger.error({ error, code: applicationError.code }, applicationError.message);
+  }
   return applicationError;
 }
 

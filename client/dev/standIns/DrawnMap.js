@@ -76,10 +76,10 @@ export function DrawnMap({
 function useOfflineError(onTileError) {
   const checkConnection = useEffectEvent(() => navigator.onLine || onTileError());
   useEffect(() => {
-    const listener = () => checkConnection();
-    listener();
-    window.addEventListener("offline", listener);
-    return () => window.removeEventListener("offline", listener);
+    const handleConnectionChange = () => checkConnection();
+    handleConnectionChange();
+    window.addEventListener("offline", handleConnectionChange);
+    return () => window.removeEventListener("offline", handleConnectionChange);
   }, []);
 }
 

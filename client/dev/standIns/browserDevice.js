@@ -53,13 +53,13 @@ export function createBrowserDevice() {
 }
 
 function subscribeToConnectivity(listener) {
-  const notify = () => listener(navigator.onLine);
-  window.addEventListener("online", notify);
-  window.addEventListener("offline", notify);
-  notify();
+  const notifyListener = () => listener(navigator.onLine);
+  window.addEventListener("online", notifyListener);
+  window.addEventListener("offline", notifyListener);
+  notifyListener();
   return () => {
-    window.removeEventListener("online", notify);
-    window.removeEventListener("offline", notify);
+    window.removeEventListener("online", notifyListener);
+    window.removeEventListener("offline", notifyListener);
   };
 }
 

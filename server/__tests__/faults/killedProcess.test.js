@@ -51,8 +51,9 @@ test("the cleanup jobs delete the files of a killed upload", async () => {
   expect(await countStoredFiles()).toBeGreaterThan(0);
   const clock = { now: () => addMilliseconds(new Date(), 2 * HOUR_MS) };
 
-  for (const job of [photoCleanupJob, expiredDataJob])
+  for (const job of [photoCleanupJob, expiredDataJob]) {
     await job.run({ ...deployment.context, clock });
+  }
 
   expect(await countStoredFiles()).toBe(0);
 });

@@ -57,11 +57,11 @@ test("a city without listings has its own wording", async () => {
 });
 
 test("a city without listings offers the spaces around it", async () => {
-  const summary = ({ query }) =>
+  const buildSummary = ({ query }) =>
     query.radiusKm
       ? buildSearchSummary({ listingCount: 40 })
       : buildEmptySummary({ isAreaEmpty: true });
-  const listingsRoute = await renderNoResults({ summary });
+  const listingsRoute = await renderNoResults({ summary: buildSummary });
 
   await pressControl("Within 50 km, 40 spaces");
 

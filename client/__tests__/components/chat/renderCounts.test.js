@@ -10,8 +10,9 @@ const mockRecordRender = jest.fn();
 // A Profiler around each text sits inside its row's memo boundary.
 jest.mock("../../../src/components/shared/AppText", () => {
   const { Profiler } = require("react");
-  const { AppText } = jest.requireActual("../../../src/components/shared/AppText");
+  const { AppText, ...otherExports } = jest.requireActual("../../../src/components/shared/AppText");
   return {
+    ...otherExports,
     AppText: (props) => (
       <Profiler id={String(props.children)} onRender={mockRecordRender}>
         <AppText {...props} />
