@@ -10,12 +10,12 @@ const mockRecordRender = jest.fn();
 // A Profiler around each text sits inside its row's memo boundary.
 jest.mock("../../../src/components/shared/AppText", () => {
   const { Profiler } = require("react");
-  const { AppText, ...otherExports } = jest.requireActual("../../../src/components/shared/AppText");
+  const actualModule = jest.requireActual("../../../src/components/shared/AppText");
   return {
-    ...otherExports,
+    ...actualModule,
     AppText: (props) => (
       <Profiler id={String(props.children)} onRender={mockRecordRender}>
-        <AppText {...props} />
+        <actualModule.AppText {...props} />
       </Profiler>
     ),
   };
