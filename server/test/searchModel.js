@@ -32,8 +32,10 @@ const point = fc.tuple(fc.constantFrom(...CITIES), offset, offset).map(([center,
 
 const mergeRecords = (...arbitraries) =>
   fc.tuple(...arbitraries).map((parts) => Object.assign({}, ...parts));
-const sometimes = (arbitrary) => fc.oneof({ arbitrary: fc.constant({}), weight: 3 }, arbitrary);
-const sometimesField = (name, arbitrary) => sometimes(fc.record({ [name]: arbitrary }));
+const createOptionalRecord = (arbitrary) =>
+  fc.oneof({ arbitrary: fc.constant({}), weight: 3 }, arbitrary);
+const createOptionalField = (name, arbitrary) =>
+  createOptionalRecord(fc.record({ [name]: arbitrary }));
 
 const listingArbitrary = mergeRecords(
   point,
@@ -71,23 +73,23 @@ const areaArbitrary = fc.oneof(
 
 const queryArbitrary = mergeRecords(
   areaArbitrary,
-  sometimesField(
+  createOptionalField(
     "q",
     fc.oneof(
       words,
       words.map((text) => text.slice(0, -2)),
     ),
   ),
-  sometimesField("types", fc.subarray(schemas.ListingType.enum, { minLength: 1 })),
-  sometimesField("amenities", fc.subarray(AMENITIES, { minLength: 1, maxLength: 2 })),
-  sometimesField("priceMin", price),
-  sometimesField("priceMax", price),
-  sometimesField("pricePeriod", period),
-  sometimesField("sizeMin", size),
-  sometimesField("sizeMax", size),
-  sometimesField("capacityMin", capacity),
-  sometimesField("furnished", fc.boolean()),
-  sometimesField("availableBy", date),
+  createOptionalField("types", fc.subarray(schemas.ListingType.enum, { minLength: 1 })),
+  createOptionalField("amenities", fc.subarray(AMENITIES, { minLength: 1, maxLength: 2 })),
+  createOptionalField("priceMin", price),
+  createOptionalField("priceMax", price),
+  createOptionalField("pricePeriod", period),
+  createOptionalField("sizeMin", size),
+  createOptionalField("sizeMax", size),
+  createOptionalField("capacityMin", capacity),
+  createOptionalField("furnished", fc.boolean()),
+  createOptionalField("availableBy", date),
   fc.record({
     sort: fc.constantFrom(...schemas.ListingSort.enum),
     limit: fc.constantFrom(7, 20, 100),

@@ -12,24 +12,24 @@ async function readPlaceTables(filePath, { isTerritory }) {
 }
 
 async function writePlaceTables({ sequelize }, tables, mode, transaction) {
-  const execute = (sql, bind) => sequelize.query(sql, { bind, transaction });
+  const executeSql = (sql, bind) => sequelize.query(sql, { bind, transaction });
   const deleteRows = (table) =>
     mode === "replace"
-      ? execute(`DELETE FROM ${table}`)
-      : execute(`DELETE FROM ${table} WHERE country_code = ANY ($1)`, [tables.countryCodes]);
+      ? executeSql(`DELETE FROM ${table}`)
+      : executeSql(`DELETE FROM ${table} WHERE country_code = ANY ($1)`, [tables.countryCodes]);
   const insertRows = (table, rows) =>
-    execute(`INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)`, [
+    executeSql(`INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)`, [
       JSON.stringify(rows),
     ]);
 
   // Serializes concurrent imports. Readers see the previous rows until the commit.
-  await execute("LOCK TABLE postal_codes IN EXCLUSIVE MODE");
+  await executeSql("LOCK TABLE postal_codes IN EXCLUSIVE MODE");
   await deleteRows("postal_codes");
   await deleteRows("places");
   await insertRows("postal_codes", tables.postalCodes);
   await insertRows("places", tables.places);
   await insertRows("place_names", tables.placeNames);
-  await execute("ANALYZE postal_codes, places, place_names");
+  await executeSql("ANALYZE postal_codes, places, place_names");
 }
 
 /**
