@@ -84,7 +84,7 @@ const CITIES = {
       ["Downtown", "02110", 42.3559, -71.0555, "Franklin St"],
     ]),
     outerNeighborhoods: defineNeighborhoods([
-      ["Charlestown", "02129", 42.3775, -71.065, "Main St"],
+      ["Beacon Hill", "02114", 42.3592, -71.0705, "Charles St"],
       ["Fenway", "02215", 42.3445, -71.0985, "Boylston St"],
     ]),
   },
